@@ -1,0 +1,50 @@
+// Logic runs in plain Node. Screens and device adapters run under both phone presets.
+const { transformIgnorePatterns: presetIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = '@exodus/bytes|d3-|internmap|stemmer|uqr';
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: presetIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+  ),
+};
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    ...sharedOptions,
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: { '\\.(m?js|ts)$': 'babel-jest' },
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/__tests__/**/*.test.tsx',
+      '<rootDir>/__tests__/src/services/device/**/*.test.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpPhonePreset.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createNodeProject('node', [
+      '<rootDir>/__tests__/**/*.test.ts',
+      '!<rootDir>/__tests__/corpus/**',
+      '!<rootDir>/__tests__/src/services/device/**',
+    ]),
+    createNodeProject('corpus', ['<rootDir>/__tests__/corpus/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
