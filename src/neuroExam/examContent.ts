@@ -1,0 +1,31 @@
+// The bundled field neurological exam: its steps in order, and the guidance around them.
+import examData from '@/assets/data/neuro-exam.json';
+
+export interface ExamStatement {
+  text: string;
+  sourceIds: string[];
+  /** Row keys of the evidence register. */
+  factKeys: string[];
+}
+
+export interface NeuroStep {
+  key: string;
+  title: string;
+  imageRef: string;
+  /** Present on the steps that need the diver upright. */
+  standingWarning?: ExamStatement;
+  instructions: ExamStatement[];
+  abnormalSigns: ExamStatement[];
+  cautions: ExamStatement[];
+  /** The chips that locate an abnormal result. */
+  bodyParts: string[];
+}
+
+export const NEURO_STEPS: NeuroStep[] = examData.steps;
+
+export const NEURO_GUIDANCE = examData.guidance;
+
+/** Returns `stepKey` itself for a stored result whose step is no longer in the exam. */
+export function getNeuroStepTitle(stepKey: string): string {
+  return NEURO_STEPS.find((step) => step.key === stepKey)?.title ?? stepKey;
+}
