@@ -1,22 +1,16 @@
 // The bundled field neurological exam: its steps in order, and the guidance around them.
 import examData from '@/assets/data/neuro-exam.json';
-
-export interface ExamStatement {
-  text: string;
-  sourceIds: string[];
-  /** Row keys of the evidence register. */
-  factKeys: string[];
-}
+import type { Statement } from '@/src/cards/types';
 
 export interface NeuroStep {
   key: string;
   title: string;
   imageRef: string;
   /** Present on the steps that need the diver upright. */
-  standingWarning?: ExamStatement;
-  instructions: ExamStatement[];
-  abnormalSigns: ExamStatement[];
-  cautions: ExamStatement[];
+  standingWarning?: Statement;
+  instructions: Statement[];
+  abnormalSigns: Statement[];
+  cautions: Statement[];
   /** The chips that locate an abnormal result. */
   bodyParts: string[];
 }
