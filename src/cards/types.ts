@@ -6,6 +6,8 @@ export interface Statement {
   /** The sources common to every row in `factKeys`. Empty means "Unsourced". */
   sourceIds: string[];
   factKeys: string[];
+  /** Set on the register's own recommendation about those rows, which cites no source. */
+  isRecommendation?: boolean;
 }
 
 export type CprAge = 'adult' | 'child' | 'baby';
