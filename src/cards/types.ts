@@ -14,6 +14,7 @@ export type CprAge = 'adult' | 'child' | 'baby';
 
 export type CardLink =
   | { kind: 'card'; cardKey: string }
+  | { kind: 'step'; stepKey: string; label: string }
   | { kind: 'cpr'; age?: CprAge; withOpeningBreaths?: boolean; requiresBreaths?: boolean }
   | { kind: 'script'; channel: 'phone' | 'radio' }
   | { kind: 'neuro_exam' };
@@ -48,6 +49,7 @@ export interface CardStep extends Statement {
   notes: CardNote[];
   links?: CardLink[];
   treatment?: Treatment;
+  /** On a step that also has a treatment, recording the treatment starts the countdown. */
   countdown?: Countdown;
   equipment?: Equipment[];
   /** The prompter's default, in compressions per minute. */

@@ -1,0 +1,201 @@
+// Checks the bundled cards against the evidence register. Each test lists the entries at fault.
+import { existsSync, readdirSync } from 'node:fs';
+
+import {
+  getRegisterRow,
+  listSupportedSourceIds,
+  listTopicRows,
+} from '@/__tests__/support/evidenceRegister';
+import { listCards, listStatements } from '@/src/cards/catalogue';
+import { formatSourceLabel, getOrderedSources } from '@/src/cards/sources';
+
+const MAX_STEP_COUNT = 8;
+const MAX_STEP_LENGTH = 80;
+
+const cards = listCards();
+const steps = cards.flatMap((card) => card.steps);
+const statements = cards.flatMap(listStatements);
+const citedStatements = statements.filter(({ isRecommendation }) => !isRecommendation);
+
+function extractNumbers(text) {
+  return text.match(/\d+([.,]\d+)?/g) ?? [];
+}
+
+function listRowStatements(card, row) {
+  return listStatements(card).filter(
+    ({ factKeys, isRecommendation }) => !isRecommendation && factKeys.includes(row.key),
+  );
+}
+
+function listOmittedRows() {
+  return cards.flatMap((card) =>
+    listTopicRows(card.key).filter((row) => listRowStatements(card, row).length === 0),
+  );
+}
+
+function listLinks(card) {
+  return card.steps.flatMap(({ links = [], notes }) => [
+    ...links,
+    ...notes.flatMap((note) => note.link ?? []),
+  ]);
+}
+
+describe('catalogue', () => {
+  it('lists each of the 30 card files once, under its file name', () => {
+    const fileNames = readdirSync('assets/data/cards');
+    expect(fileNames).toHaveLength(30);
+    expect(cards.map(({ key }) => `${key}.json`).sort()).toEqual(fileNames.sort());
+  });
+
+  it('gives every card signs to recognise it by', () => {
+    expect(cards.filter(({ signs }) => signs.length === 0)).toEqual([]);
+  });
+
+  it(`keeps every card within ${MAX_STEP_COUNT} steps`, () => {
+    expect(cards.filter((card) => card.steps.length > MAX_STEP_COUNT)).toEqual([]);
+  });
+
+  it(`keeps every step within ${MAX_STEP_LENGTH} characters`, () => {
+    expect(steps.filter(({ text }) => text.length > MAX_STEP_LENGTH)).toEqual([]);
+  });
+
+  it('uses each step key once per card', () => {
+    const refIds = cards.flatMap((card) => card.steps.map((step) => `${card.key}/${step.key}`));
+    expect(refIds).toEqual([...new Set(refIds)]);
+  });
+
+  it('has an illustration file for every step', () => {
+    const imageRefs = [...new Set(steps.map(({ imageRef }) => imageRef))];
+    expect(imageRefs.filter((name) => !existsSync(`assets/illustrations/${name}.svg`))).toEqual([]);
+  });
+});
+
+describe('citations', () => {
+  it('cites exactly the sources common to the rows of each statement', () => {
+    expect(citedStatements).toMatchObject(
+      citedStatements.map(({ text, factKeys }) => ({
+        text,
+        sourceIds: listSupportedSourceIds(factKeys),
+      })),
+    );
+  });
+
+  it('merges no rows that have no source in common', () => {
+    const emptyMerges = citedStatements.filter(
+      ({ sourceIds, factKeys }) => sourceIds.length === 0 && factKeys.length > 1,
+    );
+    expect(emptyMerges).toEqual([]);
+  });
+
+  it('cites no source for a recommendation of the register', () => {
+    const recommendations = statements.filter(({ isRecommendation }) => isRecommendation);
+    expect(recommendations.filter(({ sourceIds }) => sourceIds.length > 0)).toEqual([]);
+  });
+
+  it('gives the sources of one statement distinct labels', () => {
+    const ambiguousStatements = statements.filter(
+      ({ sourceIds }) =>
+        new Set(getOrderedSources(sourceIds).map(formatSourceLabel)).size < sourceIds.length,
+    );
+    expect(ambiguousStatements).toEqual([]);
+  });
+});
+
+describe('coverage of the register', () => {
+  it('shows every Critical row on its card', () => {
+    expect(listOmittedRows().filter(({ isCritical }) => isCritical)).toEqual([]);
+  });
+
+  it('shows every other row on its card', () => {
+    expect(listOmittedRows().filter(({ isCritical }) => !isCritical)).toEqual([]);
+  });
+
+  it('shows every do_not note as a warning', () => {
+    const prohibitions = steps
+      .flatMap(({ notes }) => notes)
+      .filter(({ isRecommendation }) => !isRecommendation)
+      .filter(({ factKeys }) => factKeys.some((key) => getRegisterRow(key).kind === 'do_not'));
+    expect(prohibitions.filter(({ kind }) => kind !== 'warning')).toEqual([]);
+  });
+
+  it.each(cards)('keeps the actions of $key in the order of the register', (card) => {
+    const actionKeys = card.steps
+      .map(({ factKeys }) => factKeys[0])
+      .filter((factKey) => getRegisterRow(factKey).kind === 'action');
+    const expectedKeys = listTopicRows(card.key)
+      .map(({ key }) => key)
+      .filter((key) => actionKeys.includes(key));
+    expect(actionKeys).toEqual(expectedKeys);
+  });
+});
+
+describe('figures', () => {
+  it('states no figure that is absent from the rows of the statement', () => {
+    const unsupportedStatements = citedStatements.filter(({ text, factKeys }) => {
+      const rowNumbers = factKeys.flatMap((key) => extractNumbers(getRegisterRow(key).fact));
+      return extractNumbers(text).some((number) => !rowNumbers.includes(number));
+    });
+    expect(unsupportedStatements).toEqual([]);
+  });
+
+  it('drops no figure of a row, apart from the alternatives in its parentheses', () => {
+    const incompleteRows = cards.flatMap((card) =>
+      listTopicRows(card.key).filter((row) => {
+        const cardNumbers = listRowStatements(card, row).flatMap(({ text }) =>
+          extractNumbers(text),
+        );
+        const rowNumbers = extractNumbers(row.fact.replace(/\(.*?\)/g, ''));
+        return rowNumbers.some((number) => !cardNumbers.includes(number));
+      }),
+    );
+    expect(incompleteRows).toEqual([]);
+  });
+
+  it('counts down only a duration that the card states', () => {
+    const unstatedCountdowns = cards.flatMap((card) =>
+      card.steps
+        .flatMap((step) => step.countdown ?? [])
+        .filter(({ durationS }) => {
+          const pattern = new RegExp(`\\b(${durationS} seconds|${durationS / 60}(–\\d+)? minutes)`);
+          return !listStatements(card).some(({ text }) => pattern.test(text));
+        }),
+    );
+    expect(unstatedCountdowns).toEqual([]);
+  });
+});
+
+describe('links', () => {
+  it('points every card link at another bundled card', () => {
+    const brokenLinks = cards.flatMap((card) =>
+      listLinks(card)
+        .filter(({ kind }) => kind === 'card')
+        .filter(({ cardKey }) => cardKey === card.key || !cards.some(({ key }) => key === cardKey)),
+    );
+    expect(brokenLinks).toEqual([]);
+  });
+
+  it('points every step link at a step of the same card', () => {
+    const brokenLinks = cards.flatMap((card) =>
+      listLinks(card)
+        .filter(({ kind }) => kind === 'step')
+        .filter(({ stepKey }) => !card.steps.some(({ key }) => key === stepKey)),
+    );
+    expect(brokenLinks).toEqual([]);
+  });
+
+  it('links to the prompter from every step that says to start CPR', () => {
+    const cprSteps = steps.filter(({ text }) => /start (baby )?CPR/i.test(text));
+    expect(cprSteps.filter(({ links }) => !links?.some(({ kind }) => kind === 'cpr'))).toEqual([]);
+  });
+
+  it.each(['drowning', 'decompression-illness', 'cpr-child-infant', 'paralysing-venom'])(
+    'opens the prompter with breaths from %s',
+    (cardKey) => {
+      const card = cards.find(({ key }) => key === cardKey);
+      const cprLinks = listLinks(card).filter(({ kind }) => kind === 'cpr');
+      expect(cprLinks.filter((link) => !link.requiresBreaths && !link.withOpeningBreaths)).toEqual(
+        [],
+      );
+    },
+  );
+});

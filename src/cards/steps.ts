@@ -1,0 +1,43 @@
+// Locates a card's steps, and words them for the incident record and for speech.
+import type { Card } from './types';
+
+/** A missing or unknown `stepKey` gives the first step. */
+export function getStepIndex(card: Card, stepKey?: string): number {
+  return Math.max(
+    card.steps.findIndex(({ key }) => key === stepKey),
+    0,
+  );
+}
+
+export function formatStepPosition(card: Card, stepIndex: number): string {
+  return `Step ${stepIndex + 1} of ${card.steps.length}`;
+}
+
+export function formatStepRefId(card: Card, stepIndex: number): string {
+  return `${card.key}/${card.steps[stepIndex].key}`;
+}
+
+export function formatStepEventText(card: Card, stepIndex: number): string {
+  const position = formatStepPosition(card, stepIndex).toLowerCase();
+  return `${card.title}, ${position}: ${card.steps[stepIndex].text}`;
+}
+
+/** Notation that speech engines misread, such as a range read as a subtraction. */
+const SPOKEN_FORMS: [RegExp, string][] = [
+  [/(\d)–(\d)/g, '$1 to $2'],
+  [/(\d) cm\b/g, '$1 centimetres'],
+  [/(\d) mg\b/g, '$1 milligrams'],
+  [/(\d) m\b/g, '$1 metres'],
+  [/(\d) ft\b/g, '$1 feet'],
+  [/°C/g, ' degrees Celsius'],
+  [/\bAED/g, 'A E D'],
+];
+
+export function formatStepSpeech(card: Card, stepIndex: number): string {
+  const { text, notes } = card.steps[stepIndex];
+  const sentences = [`Step ${stepIndex + 1}.`, `${text}.`, ...notes.map((note) => note.text)];
+  return SPOKEN_FORMS.reduce(
+    (speech, [pattern, spokenForm]) => speech.replace(pattern, spokenForm),
+    sentences.join(' '),
+  );
+}
