@@ -71,20 +71,26 @@ describe('catalogue', () => {
 });
 
 describe('citations', () => {
-  it('cites exactly the sources common to the rows of each statement', () => {
-    expect(citedStatements).toMatchObject(
-      citedStatements.map(({ text, factKeys }) => ({
-        text,
-        sourceIds: listSupportedSourceIds(factKeys),
-      })),
+  it('cites only sources common to the rows of the statement', () => {
+    const unsupportedStatements = statements.filter(({ sourceIds, factKeys }) =>
+      sourceIds.some((sourceId) => !listSupportedSourceIds(factKeys).includes(sourceId)),
     );
+    expect(unsupportedStatements).toEqual([]);
   });
 
-  it('merges no rows that have no source in common', () => {
-    const emptyMerges = citedStatements.filter(
-      ({ sourceIds, factKeys }) => sourceIds.length === 0 && factKeys.length > 1,
+  it('lists every source that supports a step', () => {
+    const incompleteSteps = steps.filter(
+      ({ sourceIds, factKeys }) => sourceIds.length < listSupportedSourceIds(factKeys).length,
     );
-    expect(emptyMerges).toEqual([]);
+    expect(incompleteSteps).toEqual([]);
+  });
+
+  it('leaves a statement unsourced only when its rows are', () => {
+    const uncitedStatements = citedStatements.filter(
+      ({ sourceIds, factKeys }) =>
+        sourceIds.length === 0 && factKeys.some((key) => getRegisterRow(key).sourceIds.length > 0),
+    );
+    expect(uncitedStatements).toEqual([]);
   });
 
   it('cites no source for a recommendation of the register', () => {
