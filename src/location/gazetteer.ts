@@ -7,8 +7,9 @@ export interface Place extends Position {
   regionCode: string;
 }
 
-/** One array per field, sorted by latitude: five flat arrays load faster than 54,000 rows. */
-export interface GazetteerColumns {
+/** The places in one degree of latitude, sorted by longitude, with one array per field. */
+export interface LatitudeBand {
+  centerLat: number;
   names: string[];
   latitudesMilliDeg: number[];
   longitudesMilliDeg: number[];
@@ -17,15 +18,14 @@ export interface GazetteerColumns {
 }
 
 export const MIN_TOWN_POPULATION = 10_000;
-const FULL_TURN_MILLI_DEG = 360_000;
 
-function readPlace(columns: GazetteerColumns, index: number): Place {
+function readPlace(band: LatitudeBand, index: number): Place {
   return {
-    name: columns.names[index],
-    lat: columns.latitudesMilliDeg[index] / 1000,
-    lon: columns.longitudesMilliDeg[index] / 1000,
-    population: columns.populations[index],
-    regionCode: columns.regionCodes[index],
+    name: band.names[index],
+    lat: band.latitudesMilliDeg[index] / 1000,
+    lon: band.longitudesMilliDeg[index] / 1000,
+    population: band.populations[index],
+    regionCode: band.regionCodes[index],
   };
 }
 
@@ -40,42 +40,48 @@ function findInsertionIndex(sortedValues: number[], value: number): number {
   return lowIndex;
 }
 
-/** Scans outwards in latitude, inside a bounding box that shrinks with each nearer place. */
+function listBandsNearestFirst(lat: number): LatitudeBand[] {
+  const bands: LatitudeBand[] = require('@/assets/data/generated/gazetteer.json');
+  return [...bands].sort(
+    (left, right) => Math.abs(left.centerLat - lat) - Math.abs(right.centerLat - lat),
+  );
+}
+
+/** Scans each band east and west, inside a bounding box that shrinks with each nearer place. */
 export function findNearestPlace(position: Position, minPopulation: number): Place {
-  const columns: GazetteerColumns = require('@/assets/data/generated/gazetteer.json');
-  const { latitudesMilliDeg, longitudesMilliDeg, populations } = columns;
-  const latMilliDeg = Math.round(position.lat * 1000);
-  const lonMilliDeg = Math.round(position.lon * 1000);
-
-  let nearestIndex = -1;
+  const lonMilliDeg = position.lon * 1000;
+  let nearestPlace: Place | undefined;
   let nearestDistanceKm = Infinity;
-  let latExtent = FULL_TURN_MILLI_DEG;
-  let lonExtent = FULL_TURN_MILLI_DEG;
+  let extent = { lat: 180, lon: 180 };
 
-  function scanRows(startIndex: number, endIndex: number, step: 1 | -1): void {
-    for (let index = startIndex; index !== endIndex; index += step) {
-      if ((latitudesMilliDeg[index] - latMilliDeg) * step > latExtent) return;
-      const eastwardDelta =
-        (longitudesMilliDeg[index] - lonMilliDeg + FULL_TURN_MILLI_DEG) % FULL_TURN_MILLI_DEG;
-      if (eastwardDelta > lonExtent && FULL_TURN_MILLI_DEG - eastwardDelta > lonExtent) continue;
-      if (populations[index] < minPopulation) continue;
+  function scanBand(band: LatitudeBand, startIndex: number, step: 1 | -1): void {
+    const rowCount = band.names.length;
+    for (let offset = 0; offset < rowCount; offset += 1) {
+      // The index wraps at the antimeridian.
+      const index = (startIndex + offset * step + rowCount) % rowCount;
+      const lonDelta = ((band.longitudesMilliDeg[index] - lonMilliDeg) * step) / 1000;
+      if ((lonDelta + 360) % 360 > extent.lon) return;
+      if (band.populations[index] < minPopulation) continue;
 
-      const distanceKm = calculateDistanceKm(position, readPlace(columns, index));
+      const place = readPlace(band, index);
+      const distanceKm = calculateDistanceKm(position, place);
       if (distanceKm < nearestDistanceKm) {
-        nearestIndex = index;
+        nearestPlace = place;
         nearestDistanceKm = distanceKm;
-        const extent = calculateExtent(position, distanceKm);
-        latExtent = Math.ceil(extent.lat * 1000);
-        lonExtent = Math.ceil(extent.lon * 1000);
+        extent = calculateExtent(position, distanceKm);
       }
     }
   }
-  const northIndex = findInsertionIndex(latitudesMilliDeg, latMilliDeg);
-  scanRows(northIndex, populations.length, 1);
-  scanRows(northIndex - 1, -1, -1);
 
-  if (nearestIndex === -1) {
+  for (const band of listBandsNearestFirst(position.lat)) {
+    if (Math.abs(band.centerLat - position.lat) - 0.5 > extent.lat) break;
+    const eastIndex = findInsertionIndex(band.longitudesMilliDeg, lonMilliDeg);
+    scanBand(band, eastIndex, 1);
+    scanBand(band, eastIndex - 1, -1);
+  }
+
+  if (!nearestPlace) {
     throw new RangeError(`No place found for lat=${position.lat}, lon=${position.lon}`);
   }
-  return readPlace(columns, nearestIndex);
+  return nearestPlace;
 }

@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 
-import columns from '@/assets/data/generated/gazetteer.json';
+import bands from '@/assets/data/generated/gazetteer.json';
 import { findNearestPlace, MIN_TOWN_POPULATION } from '@/src/location/gazetteer';
 import { calculateDistanceKm } from '@/src/location/geometry';
 
-const towns = columns.populations
-  .map((population, index) => ({
-    population,
-    lat: columns.latitudesMilliDeg[index] / 1000,
-    lon: columns.longitudesMilliDeg[index] / 1000,
-  }))
+const towns = bands
+  .flatMap((band) =>
+    band.populations.map((population, index) => ({
+      population,
+      lat: band.latitudesMilliDeg[index] / 1000,
+      lon: band.longitudesMilliDeg[index] / 1000,
+    })),
+  )
   .filter(({ population }) => population >= MIN_TOWN_POPULATION);
 
 const positionArbitrary = fc.record({
