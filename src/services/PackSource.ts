@@ -1,0 +1,3 @@
+export interface PackSource {
+  removePack(): Promise<void>;
+}

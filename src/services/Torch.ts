@@ -1,0 +1,1 @@
+export type Torch = object;

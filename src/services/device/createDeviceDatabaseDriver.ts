@@ -1,0 +1,30 @@
+// DatabaseDriver on expo-sqlite.
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { DatabaseDriver, SqlConnection, SqlValue } from '@/src/services/DatabaseDriver';
+
+function createConnection(database: SQLiteDatabase): SqlConnection {
+  return {
+    executeScript: (sql) => database.execAsync(sql),
+    async execute<Row>(sql: string, parameters: SqlValue[] = []) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        const result = await statement.executeAsync<Row>(parameters);
+        return await result.getAllAsync();
+      } finally {
+        // Finalizing repeats a statement's failure with a generic message that hides SQLITE_FULL.
+        await statement.finalizeAsync().catch(() => undefined);
+      }
+    },
+    close: () => database.closeAsync(),
+  };
+}
+
+/** Without `getDirectory`, the file is in expo-sqlite's default directory. */
+export function createDeviceDatabaseDriver(getDirectory?: () => string): DatabaseDriver {
+  return {
+    openFile: async () =>
+      createConnection(await openDatabaseAsync('topside.db', {}, getDirectory?.())),
+    openInMemory: async () => createConnection(await openDatabaseAsync(':memory:')),
+  };
+}

@@ -1,0 +1,5 @@
+import type { Speech } from '@/src/services/Speech';
+
+export function createDeviceSpeech(): Speech {
+  return {};
+}
