@@ -140,6 +140,7 @@ export const typography = {
   label: { fontFamily: fontFamily.bold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fontFamily.medium, fontSize: 14, lineHeight: 19 },
   small: { fontFamily: fontFamily.semiBold, fontSize: 12, lineHeight: 16 },
+  tabLabel: { fontFamily: fontFamily.semiBold, fontSize: 12, lineHeight: 16, letterSpacing: -0.5 },
   eyebrow: {
     fontFamily: fontFamily.bold,
     fontSize: 12,

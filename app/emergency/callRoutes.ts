@@ -1,0 +1,11 @@
+// Routes of the numbers, the position and the call script.
+import type { ScreenLoaders } from '@/app/navigation/routeTypes';
+
+export type CallRouteParams = {
+  RegionPicker: undefined;
+  OtherNumbers: undefined;
+  Location: undefined;
+  CallScript: { channel?: 'phone' | 'radio' } | undefined;
+};
+
+export const callRoutes: Partial<ScreenLoaders<CallRouteParams>> = {};

@@ -1,0 +1,10 @@
+// Routes of the first-aid cards and their sources.
+import type { ScreenLoaders } from '@/app/navigation/routeTypes';
+
+export type FirstAidRouteParams = {
+  Card: { cardKey: string };
+  Source: { sourceId: string };
+  Sources: undefined;
+};
+
+export const firstAidRoutes: Partial<ScreenLoaders<FirstAidRouteParams>> = {};

@@ -1,0 +1,3 @@
+export function CallBar(_props: { isFullSize: boolean }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CprBanner(_props: { isOnCprScreen: boolean }): null {
+  return null;
+}

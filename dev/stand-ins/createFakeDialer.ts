@@ -1,0 +1,5 @@
+import type { Dialer } from '@/src/services/Dialer';
+
+export function createFakeDialer(): Dialer {
+  return {};
+}

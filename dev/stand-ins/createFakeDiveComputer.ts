@@ -1,0 +1,5 @@
+import type { DiveComputer } from '@/src/services/DiveComputer';
+
+export function createFakeDiveComputer(): DiveComputer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationService } from '@/src/services/LocationService';
+
+export function createFakeLocationService(): LocationService {
+  return {};
+}

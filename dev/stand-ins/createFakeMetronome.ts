@@ -1,0 +1,5 @@
+import type { Metronome } from '@/src/services/Metronome';
+
+export function createFakeMetronome(): Metronome {
+  return {};
+}

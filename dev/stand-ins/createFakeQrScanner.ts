@@ -1,0 +1,5 @@
+import type { QrScanner } from '@/src/services/QrScanner';
+
+export function createFakeQrScanner(): QrScanner {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Speech } from '@/src/services/Speech';
+
+export function createFakeSpeech(): Speech {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Torch } from '@/src/services/Torch';
+
+export function createFakeTorch(): Torch {
+  return {};
+}

@@ -1,0 +1,46 @@
+// Drives the browser preview.
+import { test } from '@playwright/test';
+
+export async function openPreview(page, scenarios = {}) {
+  await page.goto(`/?${new URLSearchParams(scenarios)}`);
+  await page.getByLabel('Emergency tab').waitFor();
+}
+
+/** A string `name` must equal the whole accessibility label. */
+export async function pressControl(page, name, role = 'button') {
+  await page.getByRole(role, { name, exact: true }).click();
+}
+
+export async function enterText(page, label, text) {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+export async function openTab(page, title) {
+  await page.getByLabel(`${title} tab`).click();
+}
+
+/** Switches a scenario while the app runs, through the dev panel. */
+export async function changeScenario(page, key, option) {
+  await pressControl(page, 'Scenarios');
+  await pressControl(
+    page.getByRole('radiogroup', { name: `Scenario ${key}`, exact: true }),
+    option,
+    'radio',
+  );
+  await pressControl(page, 'Scenarios');
+}
+
+/** Writes screenshots/all/<large|small|dark>/<name>.png. */
+export async function captureScreen(page, name) {
+  const variant = test.info().project.name.replace('screenshots-', '');
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
+    ),
+  );
+  await page.screenshot({
+    path: `screenshots/all/${variant}/${name}.png`,
+    style: '[data-testid="dev-control"] { display: none; }',
+  });
+}
