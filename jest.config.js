@@ -10,11 +10,11 @@ const sharedOptions = {
   ),
 };
 
-function createNodeProject(displayName, testMatch) {
+function createNodeProject(displayName, testPathOptions) {
   return {
     ...sharedOptions,
     displayName,
-    testMatch,
+    ...testPathOptions,
     testEnvironment: 'node',
     transform: { '\\.(m?js|ts)$': 'babel-jest' },
   };
@@ -38,12 +38,11 @@ module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    createNodeProject('node', [
-      '<rootDir>/__tests__/**/*.test.ts',
-      '!<rootDir>/__tests__/corpus/**',
-      '!<rootDir>/__tests__/src/services/device/**',
-    ]),
-    createNodeProject('corpus', ['<rootDir>/__tests__/corpus/**/*.test.ts']),
+    createNodeProject('node', {
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['/__tests__/corpus/', '/__tests__/src/services/device/'],
+    }),
+    createNodeProject('corpus', { testMatch: ['<rootDir>/__tests__/corpus/**/*.test.ts'] }),
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],
