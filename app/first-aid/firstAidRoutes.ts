@@ -3,7 +3,7 @@ import type { ScreenLoaders } from '@/app/navigation/routeTypes';
 
 export type FirstAidRouteParams = {
   Card: { cardKey: string };
-  Source: { sourceId: string };
+  References: { sourceIds: string[] };
   Sources: undefined;
 };
 
