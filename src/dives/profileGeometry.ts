@@ -1,0 +1,148 @@
+// Lays out a profile chart. The on-screen chart and the PDF both draw from this.
+import { type ScaleLinear, scaleLinear } from 'd3-scale';
+import { area, line } from 'd3-shape';
+
+import type { CeilingPoint } from '@/src/decompression/simulateProfile';
+
+import {
+  convertFromMetres,
+  convertToMetres,
+  DEPTH_UNIT_SYMBOLS,
+  type DepthUnit,
+} from './depthUnit';
+import { downsamplePoints } from './profilePoints';
+
+const MARGIN = { top: 10, right: 10, bottom: 24, left: 44 };
+const BUCKET_WIDTH = 2;
+const MIN_TIME_TICK_SPACING = 56;
+const TIME_LABEL_HALF_WIDTH = 20;
+const CEILING_LABEL_SIZE = { width: 48, height: 17 };
+
+interface Tick {
+  position: number;
+  label: string;
+}
+
+export interface ProfileGeometry {
+  plot: { left: number; right: number; top: number; bottom: number };
+  /** Seconds to x. */
+  timeScale: ScaleLinear<number, number>;
+  /** Metres to y. */
+  depthScale: ScaleLinear<number, number>;
+  timeTicks: (Tick & { anchor: 'middle' | 'end' })[];
+  depthTicks: Tick[];
+  /** SVG path data; empty when there is nothing to draw. */
+  paths: Record<
+    | 'profileLine'
+    | 'profileArea'
+    | 'ceilingLine'
+    | 'ceilingArea'
+    | 'aboveCeiling'
+    | 'beyondModelLimit',
+    string
+  >;
+  /** Baseline centre of a label that fits inside the ceiling area. */
+  ceilingLabel: { x: number; y: number } | null;
+}
+
+export function createProfileGeometry(
+  allPoints: CeilingPoint[],
+  { width, height, unit }: { width: number; height: number; unit: DepthUnit },
+): ProfileGeometry {
+  const plot = {
+    left: MARGIN.left,
+    right: width - MARGIN.right,
+    top: MARGIN.top,
+    bottom: height - MARGIN.bottom,
+  };
+  const points = downsamplePoints(allPoints, Math.ceil(width / BUCKET_WIDTH), [
+    ({ depthM }) => depthM,
+    ({ ceilingM }) => ceilingM,
+    ({ depthM, ceilingM }) => depthM - ceilingM,
+    ({ isBeyondModelLimit }) => Number(isBeyondModelLimit),
+  ]);
+
+  const endS = Math.max(1, points[points.length - 1].tS);
+  const timeScale = scaleLinear([0, endS], [plot.left, plot.right]).clamp(true);
+  const deepestM = Math.max(3, ...points.flatMap(({ depthM, ceilingM }) => [depthM, ceilingM]));
+  const unitScale = scaleLinear(
+    [0, convertFromMetres(deepestM, unit)],
+    [plot.top, plot.bottom],
+  ).nice(8);
+  const depthScale = unitScale.copy().domain([0, convertToMetres(unitScale.domain()[1], unit)]);
+
+  return {
+    plot,
+    timeScale,
+    depthScale,
+    timeTicks: createTimeTicks(timeScale, width),
+    depthTicks: unitScale.ticks(4).map((depth) => ({
+      position: unitScale(depth),
+      label: `${depth} ${DEPTH_UNIT_SYMBOLS[unit]}`,
+    })),
+    paths: createPaths(points, { timeScale, depthScale }),
+    ceilingLabel: positionCeilingLabel(points, { timeScale, depthScale }),
+  };
+}
+
+type Scales = Pick<ProfileGeometry, 'timeScale' | 'depthScale'>;
+
+function createPaths(
+  points: CeilingPoint[],
+  { timeScale, depthScale }: Scales,
+): ProfileGeometry['paths'] {
+  const getX = ({ tS }: CeilingPoint): number => timeScale(tS);
+  const getDepthY = ({ depthM }: CeilingPoint): number => depthScale(depthM);
+  const getCeilingY = ({ ceilingM }: CeilingPoint): number => depthScale(ceilingM);
+  const traceDepth = (isDrawn: (point: CeilingPoint) => boolean): string =>
+    line(getX, getDepthY).defined(isDrawn)(points) ?? '';
+  // Including both neighbours closes the ceiling at the surface.
+  const isNearCeiling = (_: CeilingPoint, index: number): boolean =>
+    points.slice(Math.max(0, index - 1), index + 2).some(({ ceilingM }) => ceilingM > 0);
+
+  return {
+    profileLine: traceDepth(() => true),
+    profileArea: area(getX, depthScale(0), getDepthY)(points) ?? '',
+    ceilingLine: line(getX, getCeilingY).defined(isNearCeiling)(points) ?? '',
+    ceilingArea: area(getX, depthScale(0), getCeilingY).defined(isNearCeiling)(points) ?? '',
+    aboveCeiling: traceDepth(({ depthM, ceilingM }) => depthM < ceilingM),
+    beyondModelLimit: traceDepth(({ isBeyondModelLimit }) => isBeyondModelLimit),
+  };
+}
+
+function createTimeTicks(
+  timeScale: Scales['timeScale'],
+  width: number,
+): ProfileGeometry['timeTicks'] {
+  const endS = timeScale.domain()[1];
+  const [secondsPerUnit, symbol] = endS < 240 ? [1, 's'] : [60, 'min'];
+  const unitScale = timeScale.copy().domain([0, endS / secondsPerUnit]);
+  const times = unitScale.ticks(5);
+  const stride = Math.ceil(MIN_TIME_TICK_SPACING / (unitScale(times[1]) - unitScale(0)));
+  return times
+    .filter((_, index) => index % stride === 0)
+    .map((time) => {
+      const label = `${time} ${symbol}`;
+      const position = unitScale(time);
+      return position + TIME_LABEL_HALF_WIDTH > width
+        ? { label, position: width, anchor: 'end' }
+        : { label, position, anchor: 'middle' };
+    });
+}
+
+function positionCeilingLabel(
+  points: CeilingPoint[],
+  { timeScale, depthScale }: Scales,
+): ProfileGeometry['ceilingLabel'] {
+  const minCeilingM = depthScale.invert(depthScale(0) + CEILING_LABEL_SIZE.height);
+  const start = points.find(({ ceilingM }) => ceilingM >= minCeilingM);
+  if (!start) return null;
+  const end = points.find(
+    ({ tS, depthM, ceilingM }) => tS > start.tS && Math.min(depthM, ceilingM) < minCeilingM,
+  );
+  if (!end || timeScale(end.tS) - timeScale(start.tS) < CEILING_LABEL_SIZE.width) return null;
+  return {
+    x: timeScale((start.tS + end.tS) / 2),
+    y: depthScale(0) + CEILING_LABEL_SIZE.height - 4,
+  };
+}

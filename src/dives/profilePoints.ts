@@ -1,0 +1,80 @@
+// The points and gas switches that a profile chart draws.
+import type { CeilingPoint } from '@/src/decompression/simulateProfile';
+
+import type { Dive, DiveSample } from './dive';
+import { formatGasName } from './gasMix';
+import { trimToSurfacing } from './surfacing';
+
+export interface GasSwitch {
+  tS: number;
+  depthM: number;
+  label: string;
+}
+
+/** `ceilingSeries` is empty for a dive with no analysis, whose points then have no ceiling. */
+export function listProfilePoints(dive: Dive, ceilingSeries: CeilingPoint[]): CeilingPoint[] {
+  if (ceilingSeries.length > 0) return ceilingSeries;
+  return trimToSurfacing(dive.samples).map(({ tS, depthM }) => ({
+    tS,
+    depthM,
+    ceilingM: 0,
+    isBeyondModelLimit: false,
+  }));
+}
+
+/** Changes of mix or circuit between the start and surfacing. */
+export function listGasSwitches({ gas, samples }: Dive): GasSwitch[] {
+  const profile = trimToSurfacing(samples);
+  const gasSwitches: GasSwitch[] = [];
+  for (let index = 1; index < profile.length - 1; index++) {
+    const previous = profile[index - 1];
+    const sample = profile[index];
+    const prefix = describeCircuitChange(previous, sample);
+    if (prefix === '' && sample.gasIdx === previous.gasIdx) continue;
+    const label = prefix + formatGasName(gas[sample.gasIdx]);
+    gasSwitches.push({ tS: sample.tS, depthM: sample.depthM, label });
+  }
+  return gasSwitches;
+}
+
+export function findNearestPointIndex(points: CeilingPoint[], tS: number): number {
+  let lowIndex = 0;
+  let highIndex = points.length - 1;
+  while (highIndex - lowIndex > 1) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (points[middleIndex].tS <= tS) lowIndex = middleIndex;
+    else highIndex = middleIndex;
+  }
+  return tS - points[lowIndex].tS < points[highIndex].tS - tS ? lowIndex : highIndex;
+}
+
+/**
+ * Keeps the end points and, in each of `bucketCount` equal periods, the points at which each of
+ * `measures` is lowest and highest.
+ */
+export function downsamplePoints<Point extends { tS: number }>(
+  points: Point[],
+  bucketCount: number,
+  measures: ((point: Point) => number)[],
+): Point[] {
+  if (points.length <= 2 * bucketCount) return points;
+  const bucketS = points[points.length - 1].tS / bucketCount;
+  const keptIndexes = new Set([0, points.length - 1]);
+
+  for (let startIndex = 0, endIndex = 1; startIndex < points.length; startIndex = endIndex++) {
+    const bucketEndS = (Math.floor(points[startIndex].tS / bucketS) + 1) * bucketS;
+    while (endIndex < points.length && points[endIndex].tS < bucketEndS) endIndex++;
+    const bucket = points.slice(startIndex, endIndex);
+    for (const measure of measures) {
+      const values = bucket.map(measure);
+      keptIndexes.add(startIndex + values.indexOf(Math.min(...values)));
+      keptIndexes.add(startIndex + values.indexOf(Math.max(...values)));
+    }
+  }
+  return [...keptIndexes].sort((left, right) => left - right).map((index) => points[index]);
+}
+
+function describeCircuitChange(previous: DiveSample, sample: DiveSample): string {
+  if (sample.isBailout && !previous.isBailout) return 'Bailout to ';
+  return previous.isBailout && !sample.isBailout ? 'Back on the loop with ' : '';
+}
