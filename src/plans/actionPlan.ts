@@ -26,3 +26,6 @@ export interface ActionPlan extends PlanFields {
   /** UTC instant of the last revision, in ISO 8601. */
   updatedAt: string;
 }
+
+/** A plan on paper: it has no id, and a revision time only if its maker gave one. */
+export type SheetPlan = PlanFields & Partial<Pick<ActionPlan, 'updatedAt'>>;

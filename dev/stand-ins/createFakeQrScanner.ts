@@ -1,5 +1,0 @@
-import type { QrScanner } from '@/src/services/QrScanner';
-
-export function createFakeQrScanner(): QrScanner {
-  return {};
-}

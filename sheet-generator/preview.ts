@@ -1,0 +1,28 @@
+// Shows the live A5 preview, which is also the element that the browser prints.
+import { normalizePlanDraft } from '@/src/plans/normalizePlanDraft';
+import type { PlanDraft } from '@/src/plans/planForm';
+import { renderQrSvg } from '@/src/plans/sheet/renderQrSvg';
+import { renderSheetMarkup } from '@/src/plans/sheet/renderSheet';
+
+import { getElement, showLiveText } from './formControls';
+
+const SHEET_WIDTH_PX = (148 / 25.4) * 96;
+
+export function showPreview(draft: PlanDraft, invalidFieldCount: number): void {
+  const isValid = invalidFieldCount === 0;
+  const plan = { ...normalizePlanDraft(draft), updatedAt: new Date().toISOString() };
+  getElement('preview').innerHTML = renderSheetMarkup(plan, isValid ? renderQrSvg(plan) : null);
+
+  const status = getElement('status');
+  const noun = invalidFieldCount === 1 ? 'field' : 'fields';
+  showLiveText(status, isValid ? 'Ready to print' : `${invalidFieldCount} ${noun} to finish`);
+  status.classList.toggle('ready', isValid);
+}
+
+export function scalePreviewOnResize(): void {
+  const preview = getElement('preview');
+  const observer = new ResizeObserver(() => {
+    preview.style.setProperty('--preview-scale', String(preview.clientWidth / SHEET_WIDTH_PX));
+  });
+  observer.observe(preview);
+}
