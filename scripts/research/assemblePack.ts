@@ -1,0 +1,92 @@
+// Builds the text of a pack file from parsed papers. It uses no clock, file or network, so the same
+// papers give the same bytes.
+import MiniSearch from 'minisearch';
+
+import { answerQuestion } from '@/src/research/answerQuestion';
+import { openLibrary } from '@/src/research/openLibrary';
+import {
+  PACK_FORMAT,
+  PACK_FORMAT_VERSION,
+  type Pack,
+  type PackPaper,
+} from '@/src/research/packFormat';
+import { listPassages, SEARCH_INDEX_OPTIONS, type IndexDocument } from '@/src/research/passages';
+import { splitTerms, splitWords } from '@/src/research/terms';
+
+import { addSearchTerms } from './addSearchTerms';
+import { countByFrequency } from './countByFrequency';
+import type { SourcePaper } from './sourcePaper';
+import { SYNONYM_GROUPS } from './synonyms';
+
+interface PackOptions {
+  /** Only those that the pack answers are kept. */
+  exampleQuestions: string[];
+  calculateVersion: (content: string) => string;
+}
+
+/** The lowest value that refuses 90 % of the tuning questions that have no answer. */
+const COVERAGE_THRESHOLD = 0.75;
+const MAX_EXAMPLE_COUNT = 4;
+
+/** Marks a paper that is in an evaluation corpus only to attract wrong answers. */
+const DISTRACTOR_TOPIC = 'off-topic';
+
+export function assemblePack(sourcePapers: SourcePaper[], options: PackOptions): string {
+  const papers = sourcePapers.map(addSearchTerms);
+  const documents = createIndexDocuments(papers);
+  const searchIndex = new MiniSearch(SEARCH_INDEX_OPTIONS);
+  searchIndex.addAll(documents);
+
+  const pack: Pack = {
+    format: PACK_FORMAT,
+    formatVersion: PACK_FORMAT_VERSION,
+    version: 'draft',
+    threshold: COVERAGE_THRESHOLD,
+    topics: listTopics(sourcePapers),
+    exampleQuestions: [],
+    synonymGroups: SYNONYM_GROUPS,
+    wordsByInitial: groupWordsByInitial(papers),
+    passageCounts: countByFrequency(documents.flatMap(listDistinctTerms)),
+    papers,
+    searchIndex: searchIndex.toJSON(),
+  };
+  pack.exampleQuestions = selectAnsweredQuestions(pack, options.exampleQuestions);
+  pack.version = options.calculateVersion(JSON.stringify(pack));
+  return JSON.stringify(pack);
+}
+
+function createIndexDocuments(papers: PackPaper[]): IndexDocument[] {
+  return listPassages(papers).map(({ section, sentences }, passageIndex) => ({
+    id: passageIndex,
+    body: sentences.flatMap((sentence) => splitTerms(sentence.terms)).join(' '),
+    heading: [section.headingTerms, section.headingPathTerms].flatMap(splitTerms).join(' '),
+  }));
+}
+
+function listDistinctTerms({ body, heading }: IndexDocument): string[] {
+  return [...new Set([...splitTerms(body), ...splitTerms(heading)])];
+}
+
+function listTopics(sourcePapers: SourcePaper[]): string[] {
+  return countByFrequency(sourcePapers.flatMap((paper) => paper.topics))
+    .map(([topic]) => topic)
+    .filter((topic) => topic !== DISTRACTOR_TOPIC);
+}
+
+function groupWordsByInitial(papers: PackPaper[]): Pack['wordsByInitial'] {
+  const texts = listPassages(papers).flatMap(({ section, sentences }) => [
+    ...section.headings,
+    ...sentences.map((sentence) => sentence.text),
+  ]);
+  const words = [...texts, ...SYNONYM_GROUPS.flat()].flatMap(splitWords);
+  const wordsByInitial: Pack['wordsByInitial'] = {};
+  for (const [word] of countByFrequency(words)) (wordsByInitial[word[0]] ??= []).push(word);
+  return wordsByInitial;
+}
+
+function selectAnsweredQuestions(pack: Pack, questions: string[]): string[] {
+  const library = openLibrary(JSON.stringify(pack));
+  return questions
+    .filter((question) => answerQuestion(library, question).kind === 'quotations')
+    .slice(0, MAX_EXAMPLE_COUNT);
+}

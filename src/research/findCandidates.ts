@@ -1,0 +1,64 @@
+// Selects passages with the inverted index, and keeps their sentences that reach the threshold.
+import { matchTerm } from './matchTerm';
+import { measureCoverage, type Coverage, type MatchedTerm } from './measureCoverage';
+import type { Library } from './openLibrary';
+import type { PackSentence } from './packFormat';
+import type { Question, WeightedTerm } from './parseQuestion';
+import type { Passage } from './passages';
+import { splitTerms } from './terms';
+
+export interface Candidate {
+  passage: Passage;
+  sentence: PackSentence;
+  /** The passage's BM25 score as a fraction of the best passage's. */
+  passageScore: number;
+  subjectCoverage: Coverage;
+  generalCoverage: Coverage;
+}
+
+const MAX_PASSAGE_COUNT = 30;
+const GENERAL_TERM_BOOST = 0.3;
+
+export function findCandidates(library: Library, question: Question): Candidate[] {
+  const results = searchPassages(library, question);
+  const candidateTerms = [...new Set(results.flatMap(({ passage }) => listTerms(passage)))];
+  const matchTerms = (terms: WeightedTerm[]): MatchedTerm[] =>
+    terms.map(({ term, weight }) => ({ weight, matches: matchTerm(term, candidateTerms) }));
+  const subjectTerms = matchTerms(question.subjectTerms);
+  const generalTerms = matchTerms(question.generalTerms);
+
+  return results
+    .flatMap(({ passage, passageScore }) => {
+      const subjectCoverages = measureCoverage(passage, subjectTerms);
+      const generalCoverages = measureCoverage(passage, generalTerms);
+      return passage.sentences.map((sentence, index) => ({
+        passage,
+        sentence,
+        passageScore,
+        subjectCoverage: subjectCoverages[index],
+        generalCoverage: generalCoverages[index],
+      }));
+    })
+    .filter(({ subjectCoverage }) => subjectCoverage.withContext >= library.threshold);
+}
+
+function searchPassages(
+  library: Library,
+  { subjectTerms, generalTerms }: Question,
+): Pick<Candidate, 'passage' | 'passageScore'>[] {
+  const query = [...subjectTerms, ...generalTerms].map(({ term }) => term).join(' ');
+  const results = library.searchIndex.search(query, {
+    boostTerm: (_term, termIndex) => (termIndex < subjectTerms.length ? 1 : GENERAL_TERM_BOOST),
+  });
+  return results
+    .slice(0, MAX_PASSAGE_COUNT)
+    .map(({ id, score }) => ({
+      passage: library.passages[id],
+      passageScore: score / results[0].score,
+    }));
+}
+
+function listTerms({ paper, section, sentences }: Passage): string[] {
+  const contextTerms = [paper.themeTerms, section.headingPathTerms, section.headingTerms];
+  return [...contextTerms, ...sentences.map((sentence) => sentence.terms)].flatMap(splitTerms);
+}

@@ -1,0 +1,73 @@
+// The pack file: papers as verbatim sentences, and everything that a search of them needs.
+import type { AsPlainObject } from 'minisearch';
+import { z } from 'zod';
+
+export const PACK_FORMAT = 'topside-research-pack';
+
+/** Increment when this schema, the stop words or the stemmer changes. */
+export const PACK_FORMAT_VERSION = 1;
+
+/** Search terms separated by spaces, which parse much faster than an array. */
+const joinedTermsSchema = z.string();
+
+const sentenceSchema = z.object({
+  text: z.string(),
+  terms: joinedTermsSchema,
+  startsListItem: z.literal(true).optional(),
+});
+
+const sectionSchema = z.object({
+  /** Outermost first. */
+  headings: z.array(z.string()),
+  /** The terms of the innermost heading. */
+  headingTerms: joinedTermsSchema,
+  /** The terms of all the headings. */
+  headingPathTerms: joinedTermsSchema,
+  /** A passage is a paragraph together with the list that follows it. */
+  passages: z.array(z.array(sentenceSchema).min(1)),
+});
+
+const referenceSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  authors: z.array(z.string()),
+  journal: z.string().nullable(),
+  year: z.int().nullable(),
+  doi: z.string().nullable(),
+  pmcid: z.string().nullable(),
+  licence: z.string(),
+});
+
+const paperSchema = z.object({
+  reference: referenceSchema,
+  /** The terms of the title and topics, and those that recur throughout the paper. */
+  themeTerms: joinedTermsSchema,
+  sections: z.array(sectionSchema),
+});
+
+export const packHeaderSchema = z.object({
+  format: z.literal(PACK_FORMAT),
+  formatVersion: z.int(),
+});
+
+export const packSchema = packHeaderSchema.extend({
+  version: z.string().min(1),
+  /** The lowest question coverage, from 0 to 1, at which a sentence is quoted. */
+  threshold: z.number().positive().max(1),
+  topics: z.array(z.string()),
+  exampleQuestions: z.array(z.string()),
+  synonymGroups: z.array(z.array(z.string()).min(2)),
+  /** Every word of the papers and synonyms, most frequent first, for spelling correction. */
+  wordsByInitial: z.record(z.string(), z.array(z.string())),
+  /** For each term, the number of passages that contain it. */
+  passageCounts: z.array(z.tuple([z.string(), z.int()])),
+  papers: z.array(paperSchema).min(1),
+  /** MiniSearch validates this as it loads it. */
+  searchIndex: z.custom<AsPlainObject>(),
+});
+
+export type Pack = z.infer<typeof packSchema>;
+export type PackPaper = z.infer<typeof paperSchema>;
+export type PackSection = z.infer<typeof sectionSchema>;
+export type PackSentence = z.infer<typeof sentenceSchema>;
+export type PaperReference = z.infer<typeof referenceSchema>;
