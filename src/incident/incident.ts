@@ -94,3 +94,10 @@ export function filterEvents(incident: Incident, ...kinds: EventKind[]): Inciden
 export function getNextSequence(incident: Incident): number {
   return (incident.events.at(-1)?.sequence ?? 0) + 1;
 }
+
+/** The incident's exam results with their times, oldest first. */
+export function listNeuroResults(incident: Incident): (NeuroResult & { at: Timestamp })[] {
+  return incident.events.flatMap(({ neuroResult, at }) =>
+    neuroResult ? [{ ...neuroResult, at }] : [],
+  );
+}
