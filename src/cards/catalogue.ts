@@ -1,10 +1,8 @@
 // The bundled cards, in the groups and order in which the list shows them.
-import type { Card, Statement } from './types';
+import type { Card } from './types';
 
-export type CardGroupKey = 'breathing' | 'diving' | 'injuries' | 'marine_life' | 'illness';
-
-export interface CardGroup {
-  key: CardGroupKey;
+interface CardGroup {
+  key: 'breathing' | 'diving' | 'injuries' | 'marine_life' | 'illness';
   title: string;
   cards: Card[];
 }
@@ -85,13 +83,6 @@ export function getCard(cardKey: string): Card {
   return card;
 }
 
-/** Every sign, step and note of the card. */
-export function listStatements(card: Card): Statement[] {
-  return [...card.signs, ...card.steps.flatMap((step) => [step, ...step.notes])];
-}
-
-export function listCitingCards(sourceId: string): Card[] {
-  return listCards().filter((card) =>
-    listStatements(card).some(({ sourceIds }) => sourceIds.includes(sourceId)),
-  );
+export function isMarineLifeCard(card: Card): boolean {
+  return listCardGroups().some(({ key, cards }) => key === 'marine_life' && cards.includes(card));
 }

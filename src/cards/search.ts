@@ -1,9 +1,10 @@
 // Finds cards by symptom or lay word, and tolerates typing errors.
 import MiniSearch, { type Query } from 'minisearch';
 
+import { listCards } from './catalogue';
 import type { Card } from './types';
 
-export type CardSearch = (query: string) => Card[];
+type CardSearch = (query: string) => Card[];
 
 const WORD_FIELD_BOOSTS = { title: 3, searchTerms: 2, subtitle: 1, signs: 1 };
 /** A whole search term outranks a word inside one: "collapsed" is CPR before "collapsed lung". */
@@ -91,4 +92,12 @@ export function createCardSearch(cards: Card[]): CardSearch {
       .slice(0, MAX_RESULT_COUNT)
       .map(({ id }) => cards[id]);
   };
+}
+
+let bundledCardSearch: CardSearch | undefined;
+
+/** Searches the bundled cards. The first call builds the index. */
+export function getCardSearch(): CardSearch {
+  bundledCardSearch ??= createCardSearch(listCards());
+  return bundledCardSearch;
 }

@@ -1,4 +1,6 @@
 // Locates a card's steps, and words them for the incident record and for speech.
+import type { IncidentEvent, NewEvent } from '@/src/incident/incident';
+
 import type { Card } from './types';
 
 /** A missing or unknown `stepKey` gives the first step. */
@@ -13,13 +15,27 @@ export function formatStepPosition(card: Card, stepIndex: number): string {
   return `Step ${stepIndex + 1} of ${card.steps.length}`;
 }
 
-export function formatStepRefId(card: Card, stepIndex: number): string {
+function formatStepRefId(card: Card, stepIndex: number): string {
   return `${card.key}/${card.steps[stepIndex].key}`;
 }
 
-export function formatStepEventText(card: Card, stepIndex: number): string {
+export function createStepEvent(card: Card, stepIndex: number): NewEvent {
   const position = formatStepPosition(card, stepIndex).toLowerCase();
-  return `${card.title}, ${position}: ${card.steps[stepIndex].text}`;
+  return {
+    kind: 'card_step',
+    refId: formatStepRefId(card, stepIndex),
+    text: `${card.title}, ${position}: ${card.steps[stepIndex].text}`,
+  };
+}
+
+/** The first event that marked the step done. */
+export function findStepEvent(
+  events: IncidentEvent[],
+  card: Card,
+  stepIndex: number,
+): IncidentEvent | undefined {
+  const stepRefId = formatStepRefId(card, stepIndex);
+  return events.find(({ kind, refId }) => kind === 'card_step' && refId === stepRefId);
 }
 
 /** Notation that speech engines misread, such as a range read as a subtraction. */

@@ -21,7 +21,7 @@ export const ANIMAL_CHOICES: StingChoice[] = [
   { label: 'Coral or fire coral', imageRef: 'coral', cardKey: 'coral-injury' },
   {
     label: 'Shark or other bleeding bite',
-    imageRef: 'direct-pressure',
+    imageRef: 'shark',
     cardKey: 'severe-bleeding',
   },
 ];
@@ -57,6 +57,7 @@ export const SIGN_CHOICES: StingChoice[] = [
 ];
 
 /** Register row box-jellyfish.sign-3 sends an unidentified sting in the tropics to the box card. */
-export function getJellyfishCardKey(mayBeTropical: boolean): string {
-  return mayBeTropical ? 'box-jellyfish' : 'bluebottle-jellyfish';
-}
+export const UNKNOWN_JELLYFISH_CARD_KEYS = {
+  tropical: 'box-jellyfish',
+  elsewhere: 'bluebottle-jellyfish',
+};

@@ -21,6 +21,8 @@ export type CardLink =
 
 export interface CardNote extends Statement {
   kind: 'detail' | 'warning';
+  /** For a technique that the step's own picture does not show. */
+  imageRef?: string;
   link?: CardLink;
 }
 
@@ -32,6 +34,8 @@ export type Equipment = 'oxygen' | 'kit' | 'aed';
 export interface Countdown {
   label: string;
   durationS: number;
+  /** The step that the running countdown opens, if not the one that started it. */
+  stepKey?: string;
 }
 
 /** The short form of a compression step, for the prompter. */

@@ -1,5 +1,6 @@
 import { listSupportedSourceIds } from '@/__tests__/support/evidenceRegister';
-import { getCard, listStatements } from '@/src/cards/catalogue';
+import { listStatements } from '@/__tests__/support/listStatements';
+import { getCard } from '@/src/cards/catalogue';
 import { getCprFigures } from '@/src/cards/cprFigures';
 
 function joinTexts(statements) {

@@ -6,7 +6,8 @@ import {
   listSupportedSourceIds,
   listTopicRows,
 } from '@/__tests__/support/evidenceRegister';
-import { listCards, listStatements } from '@/src/cards/catalogue';
+import { listStatements } from '@/__tests__/support/listStatements';
+import { listCards } from '@/src/cards/catalogue';
 import { formatSourceLabel, getOrderedSources } from '@/src/cards/sources';
 
 const MAX_STEP_COUNT = 8;
@@ -64,8 +65,11 @@ describe('catalogue', () => {
     expect(refIds).toEqual([...new Set(refIds)]);
   });
 
-  it('has an illustration file for every step', () => {
-    const imageRefs = [...new Set(steps.map(({ imageRef }) => imageRef))];
+  it('has an illustration file for every step and illustrated note', () => {
+    const imageRefs = steps.flatMap(({ imageRef, notes }) => [
+      imageRef,
+      ...notes.flatMap((note) => note.imageRef ?? []),
+    ]);
     expect(imageRefs.filter((name) => !existsSync(`assets/illustrations/${name}.svg`))).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { getCard } from '@/src/cards/catalogue';
-import { formatStepEventText, formatStepSpeech, getStepIndex } from '@/src/cards/steps';
+import { createStepEvent, formatStepSpeech, getStepIndex } from '@/src/cards/steps';
 
 function getSpeech(cardKey, stepKey) {
   const card = getCard(cardKey);
@@ -11,7 +11,7 @@ it('falls back to the first step for a key that the card no longer has', () => {
 });
 
 it('names the card, the position and the step in the event text', () => {
-  expect(formatStepEventText(getCard('decompression-illness'), 3)).toBe(
+  expect(createStepEvent(getCard('decompression-illness'), 3).text).toBe(
     'Decompression illness, step 4 of 8: Keep the diver lying flat',
   );
 });
