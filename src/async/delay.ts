@@ -1,0 +1,4 @@
+// A timer as a promise.
+export function delay(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
