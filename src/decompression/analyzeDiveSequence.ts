@@ -103,9 +103,10 @@ export function analyzeDive(
     if (noAnalysisReason === 'freedive') return { result, nextState: state };
     // The known loading decays as if the diver had stayed at the surface.
     const tissues = applySurfaceInterval(start.tissuesAtStart, diveTimeS);
+    const hasHelium = state.hasHelium || dive.gas.some(({ he }) => he > 0);
     return {
       result,
-      nextState: { ...state, tissues, surfacedAtS, diveNumber, unknownLoadingAtS: surfacedAtS },
+      nextState: { tissues, surfacedAtS, diveNumber, hasHelium, unknownLoadingAtS: surfacedAtS },
     };
   }
 

@@ -1,9 +1,11 @@
 // Puts a dive's analysis into the words shown on screen.
 import dcsModel from '@/assets/data/dcs-model.json';
-import { type DepthUnit, formatDepth } from '@/src/dives/depthUnit';
+import { type DepthUnit, formatDepth, roundDepth } from '@/src/dives/depthUnit';
 
 import type { NoAnalysisReason } from './analyzeDiveSequence';
 import type { OutOfRangeReason } from './dcsModel';
+import { formatGradientFactors, type GradientFactors } from './gradientFactors';
+import type { CeilingSummary } from './summarizeCeiling';
 
 const { envelope } = dcsModel;
 const MIN_QUOTED_PROBABILITY = 0.0001;
@@ -44,6 +46,9 @@ export function isExcessiveExposure(reasons: OutOfRangeReason[]): boolean {
   return reasons.some((reason) => excessiveReasons.includes(reason));
 }
 
+export const INCOMPLETE_LOADING_DESCRIPTION =
+  'A dive in the previous 48 hours could not be analysed, so the real loading and ceiling may be greater.';
+
 export const NO_ANALYSIS_DESCRIPTIONS: Record<NoAnalysisReason, string> = {
   freedive: 'This is a freedive. The model covers only dives on a breathing gas.',
   gauge: 'The computer was in gauge mode, so it did not log which gas was breathed.',
@@ -51,3 +56,35 @@ export const NO_ANALYSIS_DESCRIPTIONS: Record<NoAnalysisReason, string> = {
   missing_ppo2: 'This rebreather log has no ppO2 or setpoint, so the gas breathed is unknown.',
   too_long: 'The log runs for more than a week, so its times are probably wrong.',
 };
+
+export function describeCeiling(
+  { status, deepestCeilingM, maxExcessM }: CeilingSummary,
+  gradientFactors: GradientFactors,
+  unit: DepthUnit,
+): { title: string; message: string } {
+  const setting = formatGradientFactors(gradientFactors);
+  const excess =
+    roundDepth(maxExcessM, unit) > 0 ? `up to ${formatDepth(maxExcessM, unit)}` : 'just';
+  switch (status) {
+    case 'no_ceiling':
+      return {
+        title: 'No ceiling',
+        message: `At ${setting} this dive needed no decompression stop.`,
+      };
+    case 'below_ceiling':
+      return {
+        title: 'Stayed below the ceiling',
+        message: `At ${setting} the ceiling reached ${formatDepth(deepestCeilingM, unit)}.`,
+      };
+    case 'above_ceiling':
+      return {
+        title: 'Above your chosen GF ceiling',
+        message: `The profile went ${excess} above the ceiling at ${setting}, but stayed within the model’s limit (GF 100). A dive computer may show a different ceiling.`,
+      };
+    case 'beyond_model_limit':
+      return {
+        title: 'Beyond the model’s limit',
+        message: `The profile went shallower than the model allows even at GF 100, and ${excess} above the ceiling at ${setting}.`,
+      };
+  }
+}

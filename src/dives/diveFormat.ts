@@ -1,6 +1,12 @@
 // Formats the dates, times and durations of dives.
 import { format } from 'date-fns/format';
 
+import { formatDuration } from '@/src/time/formatDuration';
+
+import { type DepthUnit, formatDepth } from './depthUnit';
+import type { Dive } from './dive';
+import { formatDiveGases } from './gasMix';
+import { calculateSurfaceIntervalS } from './surfacing';
 import { convertWallClockToDate, getWallClockDate } from './wallClock';
 
 /** `Sat 9 Jan 2027` for a date or a wall-clock time; `pattern` is a date-fns date pattern. */
@@ -23,23 +29,23 @@ export function formatDiveDuration(durationS: number): string {
   return durationS < 60 ? `${Math.round(durationS)} s` : `${Math.round(durationS / 60)} min`;
 }
 
-/** `35 min` or `1 h 05 min`. */
-export function formatSurfaceInterval(intervalS: number): string {
-  const totalMinutes = Math.round(intervalS / 60);
-  if (totalMinutes < 60) return `${totalMinutes} min`;
-  return `${Math.floor(totalMinutes / 60)} h ${padTwoDigits(totalMinutes % 60)} min`;
+/** `35 min` or `1 h 05 min`, from surfacing to the next descent. */
+export function formatSurfaceInterval(
+  previousDive: { surfacedAt: string },
+  nextDive: { startAt: string },
+): string {
+  return formatDuration(calculateSurfaceIntervalS(previousDive, nextDive) * 1000);
 }
 
-/** Minutes and seconds into a dive, such as `21:10`. */
-export function formatRunTime(tS: number): string {
-  const totalSeconds = Math.round(tS);
-  return `${Math.floor(totalSeconds / 60)}:${padTwoDigits(totalSeconds % 60)}`;
+/** `28.4 m · 46 min · Air`. */
+export function formatDiveSummary(dive: Omit<Dive, 'samples'>, unit: DepthUnit): string {
+  return [
+    formatDepth(dive.maxDepthM, unit),
+    formatDiveDuration(dive.durationS),
+    formatDiveGases(dive),
+  ].join(' · ');
 }
 
-export function formatDiveCount(diveCount: number): string {
-  return diveCount === 1 ? '1 dive' : `${diveCount} dives`;
-}
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
+export function formatDiveSource({ source }: Pick<Dive, 'source'>): string {
+  return source === 'manual' ? 'Hand-entered' : 'Recorded';
 }

@@ -33,6 +33,7 @@ export interface ProfileGeometry {
   depthTicks: Tick[];
   /** SVG path data; empty when there is nothing to draw. */
   paths: Record<
+    | 'grid'
     | 'profileLine'
     | 'profileArea'
     | 'ceilingLine'
@@ -71,16 +72,21 @@ export function createProfileGeometry(
   ).nice(8);
   const depthScale = unitScale.copy().domain([0, convertToMetres(unitScale.domain()[1], unit)]);
 
+  const depthTicks = unitScale.ticks(4).map((depth) => ({
+    position: unitScale(depth),
+    label: `${depth} ${DEPTH_UNIT_SYMBOLS[unit]}`,
+  }));
+
   return {
     plot,
     timeScale,
     depthScale,
     timeTicks: createTimeTicks(timeScale, width),
-    depthTicks: unitScale.ticks(4).map((depth) => ({
-      position: unitScale(depth),
-      label: `${depth} ${DEPTH_UNIT_SYMBOLS[unit]}`,
-    })),
-    paths: createPaths(points, { timeScale, depthScale }),
+    depthTicks,
+    paths: {
+      grid: depthTicks.map(({ position }) => `M${plot.left},${position}H${plot.right}`).join(''),
+      ...createPaths(points, { timeScale, depthScale }),
+    },
     ceilingLabel: positionCeilingLabel(points, { timeScale, depthScale }),
   };
 }
@@ -90,7 +96,7 @@ type Scales = Pick<ProfileGeometry, 'timeScale' | 'depthScale'>;
 function createPaths(
   points: CeilingPoint[],
   { timeScale, depthScale }: Scales,
-): ProfileGeometry['paths'] {
+): Omit<ProfileGeometry['paths'], 'grid'> {
   const getX = ({ tS }: CeilingPoint): number => timeScale(tS);
   const getDepthY = ({ depthM }: CeilingPoint): number => depthScale(depthM);
   const getCeilingY = ({ ceilingM }: CeilingPoint): number => depthScale(ceilingM);

@@ -1,6 +1,8 @@
 // The points and gas switches that a profile chart draws.
 import type { CeilingPoint } from '@/src/decompression/simulateProfile';
+import { formatStopwatch } from '@/src/time/formatDuration';
 
+import { type DepthUnit, formatDepth } from './depthUnit';
 import type { Dive, DiveSample } from './dive';
 import { formatGasName } from './gasMix';
 import { trimToSurfacing } from './surfacing';
@@ -35,6 +37,11 @@ export function listGasSwitches({ gas, samples }: Dive): GasSwitch[] {
     gasSwitches.push({ tS: sample.tS, depthM: sample.depthM, label });
   }
   return gasSwitches;
+}
+
+/** `Nitrox 50 at 21 m, 24:10`. */
+export function formatGasSwitch({ tS, depthM, label }: GasSwitch, unit: DepthUnit): string {
+  return `${label} at ${formatDepth(depthM, unit)}, ${formatStopwatch(tS * 1000)}`;
 }
 
 export function findNearestPointIndex(points: CeilingPoint[], tS: number): number {

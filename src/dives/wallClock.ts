@@ -1,5 +1,7 @@
 // Wall-clock times with no zone (`2026-01-22T12:27:46`). Arithmetic treats them as UTC, so that it
 // does not depend on the phone's zone or on daylight saving.
+import type { Timestamp } from '@/src/time/timestamp';
+
 const WALL_CLOCK_LENGTH = 19;
 const DATE_LENGTH = 10;
 
@@ -45,9 +47,20 @@ export function getWallClockDate(wallClock: string): string {
   return wallClock.slice(0, DATE_LENGTH);
 }
 
+export function convertTimestampToWallClock({ epochMs, utcOffsetMinutes }: Timestamp): string {
+  return convertSecondsToWallClock(epochMs / 1000 + utcOffsetMinutes * 60);
+}
+
+export function convertWallClockToEpochMs(wallClock: string, utcOffsetMinutes: number): number {
+  return (convertWallClockToSeconds(wallClock) - utcOffsetMinutes * 60) * 1000;
+}
+
 /** What the phone's clock reads at `date`. */
 export function convertDateToWallClock(date: Date): string {
-  return convertSecondsToWallClock(date.getTime() / 1000 - date.getTimezoneOffset() * 60);
+  return convertTimestampToWallClock({
+    epochMs: date.getTime(),
+    utcOffsetMinutes: -date.getTimezoneOffset(),
+  });
 }
 
 /** The instant at which the phone's clock reads `wallClock`. */

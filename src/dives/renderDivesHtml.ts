@@ -1,0 +1,114 @@
+// The casualty's dives as a fragment of the incident PDF. It never includes the DCS figure.
+import Mustache from 'mustache';
+
+import {
+  describeCeiling,
+  INCOMPLETE_LOADING_DESCRIPTION,
+  NO_ANALYSIS_DESCRIPTIONS,
+} from '@/src/decompression/describeResult';
+import {
+  DEFAULT_GRADIENT_FACTORS,
+  formatGradientFactors,
+} from '@/src/decompression/gradientFactors';
+import { summarizeCeiling } from '@/src/decompression/summarizeCeiling';
+import { lightPalette } from '@/src/ui/tokens';
+
+import { type DepthUnit, formatDepth } from './depthUnit';
+import {
+  formatDiveDate,
+  formatDiveDuration,
+  formatDiveSource,
+  formatDiveTime,
+  formatSurfaceInterval,
+} from './diveFormat';
+import type { AnalyzedDive } from './diveLog';
+import { formatDiveGases } from './gasMix';
+import { MANUAL_PROFILE_CAPTION } from './manualDive';
+import { createProfileGeometry } from './profileGeometry';
+import { listProfileLayers } from './profileLayers';
+import { formatGasSwitch, listGasSwitches, listProfilePoints } from './profilePoints';
+
+const CHART_SIZE = { width: 680, height: 170 };
+
+const TEMPLATE = `
+<table>
+  <thead>
+    <tr><th>Dive</th><th>Start</th><th>Surfaced</th><th>Max depth</th><th>Time</th><th>Gas</th><th>Interval before</th><th>Profile</th></tr>
+  </thead>
+  <tbody>
+    {{#dives}}
+    <tr><td>{{number}}</td><td>{{start}}</td><td>{{surfaced}}</td><td>{{maxDepth}}</td><td>{{duration}}</td><td>{{gases}}</td><td>{{interval}}</td><td>{{source}}</td></tr>
+    {{/dives}}
+  </tbody>
+</table>
+<p><small>Times are as logged or entered; a dive computer’s clock can be wrong. The dashed line is the
+Bühlmann ZH-L16C ceiling at {{gradientFactors}}, from these dives only, and can differ from what the diver’s
+computer showed. A thick amber line is above that ceiling; a thicker red line is beyond the model’s limit.</small></p>
+{{#dives}}
+<figure style="margin: 10pt 0 0; break-inside: avoid">
+  <strong>Dive {{number}} · {{start}} · {{source}}</strong>
+  {{#chart}}
+  <svg viewBox="0 0 {{size.width}} {{size.height}}" width="100%" font-size="11" fill="{{palette.secondaryText}}" stroke-linecap="round" stroke-linejoin="round">
+    {{#layers}}
+    <path d="{{path}}" fill="{{paint.fill}}"{{#paint.stroke}} stroke="{{.}}" stroke-width="{{paint.strokeWidth}}"{{/paint.stroke}}{{#paint.strokeDasharray}} stroke-dasharray="{{.}}"{{/paint.strokeDasharray}}/>
+    {{/layers}}
+    {{#depthTicks}}<text x="{{plot.left}}" y="{{position}}" dx="-6" dy="4" text-anchor="end">{{label}}</text>{{/depthTicks}}
+    {{#timeTicks}}<text x="{{position}}" y="{{plot.bottom}}" dy="17" text-anchor="{{anchor}}">{{label}}</text>{{/timeTicks}}
+    {{#gasMarkers}}
+    <circle cx="{{x}}" cy="{{y}}" r="8" fill="{{palette.hotline.fill}}"/>
+    <text x="{{x}}" y="{{y}}" dy="4" text-anchor="middle" fill="{{palette.onFill}}">{{number}}</text>
+    {{/gasMarkers}}
+  </svg>
+  {{/chart}}
+  <figcaption><small>{{caption}}</small></figcaption>
+</figure>
+{{/dives}}`;
+
+/** Returns an empty string when there are no dives. */
+export function renderDivesHtml(analyzedDives: AnalyzedDive[], unit: DepthUnit): string {
+  if (analyzedDives.length === 0) return '';
+  const dives = analyzedDives.map(({ dive, result }, index) => ({
+    number: index + 1,
+    start: `${formatDiveDate(dive.startAt, 'd MMM yyyy')}, ${formatDiveTime(dive.startAt)}`,
+    surfaced: formatDiveTime(dive.surfacedAt),
+    maxDepth: formatDepth(dive.maxDepthM, unit),
+    duration: formatDiveDuration(dive.durationS),
+    gases: formatDiveGases(dive),
+    interval: index === 0 ? '–' : formatSurfaceInterval(analyzedDives[index - 1].dive, dive),
+    source: formatDiveSource(dive),
+    chart: createChartView({ dive, result }, unit),
+    caption: createCaption({ dive, result }, unit),
+  }));
+  return Mustache.render(TEMPLATE, {
+    dives,
+    size: CHART_SIZE,
+    palette: lightPalette,
+    gradientFactors: formatGradientFactors(DEFAULT_GRADIENT_FACTORS),
+  });
+}
+
+function createChartView({ dive, result }: AnalyzedDive, unit: DepthUnit): object {
+  const points = listProfilePoints(dive, result.ceilingSeries);
+  const geometry = createProfileGeometry(points, { ...CHART_SIZE, unit });
+  const gasMarkers = listGasSwitches(dive).map(({ tS, depthM }, index) => ({
+    number: index + 1,
+    x: geometry.timeScale(tS),
+    y: geometry.depthScale(depthM),
+  }));
+  return { ...geometry, layers: listProfileLayers(geometry, lightPalette), gasMarkers };
+}
+
+function createCaption({ dive, result }: AnalyzedDive, unit: DepthUnit): string {
+  const sentences = listGasSwitches(dive).map(
+    (gasSwitch, index) => `(${index + 1}) ${formatGasSwitch(gasSwitch, unit)}.`,
+  );
+  if (dive.source === 'manual') sentences.push(MANUAL_PROFILE_CAPTION);
+  if (result.noAnalysisReason) {
+    sentences.push('No ceiling is drawn.', NO_ANALYSIS_DESCRIPTIONS[result.noAnalysisReason]);
+  } else {
+    const summary = summarizeCeiling(result.ceilingSeries);
+    sentences.push(describeCeiling(summary, DEFAULT_GRADIENT_FACTORS, unit).message);
+    if (result.isLoadingIncomplete) sentences.push(INCOMPLETE_LOADING_DESCRIPTION);
+  }
+  return sentences.join(' ');
+}
