@@ -1,0 +1,31 @@
+// Wraps a SQLite driver so that a scenario can fill the dive log when the app launches.
+import { createScenario, listScenarios, type Scenario } from '@/dev/scenario';
+import { convertDateToWallClock, getWallClockDate } from '@/src/dives/wallClock';
+import type { DatabaseDriver } from '@/src/services/DatabaseDriver';
+import { insertDives } from '@/src/storage/diveRepository';
+import { openConnection } from '@/src/storage/openConnection';
+import { runTransaction } from '@/src/storage/runTransaction';
+
+import { createSampleTrip } from './createSampleTrip';
+
+export function addSampleDives(
+  driver: DatabaseDriver,
+  createUuid: () => string,
+): DatabaseDriver & { scenarios: Scenario[] } {
+  const sampleDives = createScenario('sample-dives', ['none', 'added-at-launch']);
+  return {
+    ...driver,
+    scenarios: [...listScenarios({ driver }), sampleDives],
+    async openFile() {
+      if (sampleDives.getState() === 'none') return driver.openFile();
+      const connection = await openConnection(driver, (failure) => {
+        throw new Error(`Cannot add sample dives: openFailure=${failure}`);
+      });
+      const dives = createSampleTrip(getWallClockDate(convertDateToWallClock(new Date())));
+      await runTransaction(connection, () =>
+        insertDives(connection, dives, { incidentId: null, createUuid }),
+      );
+      return connection;
+    },
+  };
+}
