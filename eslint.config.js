@@ -6,7 +6,7 @@ const APP_CODE = ['index.ts', '{app,components,src}/**/*.{ts,tsx}'];
 const TEST_CODE = ['__tests__/**', 'e2e/**'];
 const NON_DOMAIN_DIRECTORIES = ['context', 'hooks', 'services', 'storage', 'ui'];
 
-const devImports = { group: ['@/dev/*'], message: 'Only dev/ and tests import dev/.' };
+const devImports = { group: ['@/dev/*'], message: 'Only tests and benchmarks import dev/.' };
 const deviceImports = {
   group: ['@/src/services/device/*'],
   message: 'Device adapters arrive through the services prop.',
@@ -94,6 +94,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'scripts/**', 'sheet-generator/**'],
+    ignores: ['scripts/bench/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [devImports] }] },
   },
   restrictLayer({ files: ['app/**'], higherLayers: [] }),

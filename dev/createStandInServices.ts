@@ -2,6 +2,7 @@
 import type { AppServices } from '@/src/services/AppServices';
 import { deviceClock } from '@/src/services/device/deviceClock';
 
+import { addSampleDives } from './stand-ins/addSampleDives';
 import { addStorageFaults } from './stand-ins/addStorageFaults';
 import { createFakeDialer } from './stand-ins/createFakeDialer';
 import { createFakeDiveComputer } from './stand-ins/createFakeDiveComputer';
@@ -24,7 +25,7 @@ export function createStandInServices({
 }: Pick<AppServices, 'databaseDriver' | 'createUuid'>): AppServices {
   return {
     clock: deviceClock,
-    databaseDriver: addStorageFaults(databaseDriver),
+    databaseDriver: addSampleDives(addStorageFaults(databaseDriver), createUuid),
     dialer: createFakeDialer(),
     diveComputer: createFakeDiveComputer(),
     filePicker: createFakeFilePicker(),

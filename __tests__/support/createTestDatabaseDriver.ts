@@ -3,11 +3,16 @@ import initSqlJs from 'sql.js';
 
 const sqlJs = initSqlJs();
 
-function createConnection(database) {
+async function createDatabase(fileBytes?) {
+  const { Database } = await sqlJs;
+  return new Database(fileBytes);
+}
+
+function createConnection(getDatabase) {
   return {
-    executeScript: async (sql) => void database.exec(sql),
+    executeScript: async (sql) => void (await getDatabase()).exec(sql),
     async execute(sql, parameters = []) {
-      const statement = database.prepare(sql, parameters);
+      const statement = (await getDatabase()).prepare(sql, parameters);
       try {
         const rows = [];
         while (statement.step()) rows.push(statement.getAsObject());
@@ -21,10 +26,19 @@ function createConnection(database) {
 }
 
 export function createTestDatabaseDriver(fileBytes?) {
-  const fileDatabase = sqlJs.then(({ Database }) => new Database(fileBytes));
+  let fileDatabase = createDatabase(fileBytes);
   return {
-    openFile: async () => createConnection(await fileDatabase),
-    openInMemory: async () => createConnection(new (await sqlJs).Database()),
+    async openFile() {
+      await fileDatabase;
+      return createConnection(() => fileDatabase);
+    },
+    async openInMemory() {
+      const memoryDatabase = await createDatabase();
+      return createConnection(() => memoryDatabase);
+    },
+    async deleteFile() {
+      fileDatabase = createDatabase();
+    },
     exportFileBytes: async () => (await fileDatabase).export(),
   };
 }

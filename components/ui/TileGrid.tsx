@@ -2,9 +2,7 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '@/src/ui/tokens';
-
-const LARGE_FONT_SCALE = 1.3;
+import { LARGE_FONT_SCALE, spacing } from '@/src/ui/tokens';
 
 export function TileGrid({
   columnCount,

@@ -28,8 +28,8 @@ export function addStorageFaults(driver: DatabaseDriver): FaultyDatabaseDriver {
   }
 
   return {
+    ...driver,
     scenarios: [condition],
-    openInMemory: driver.openInMemory,
     async openFile() {
       if (condition.getState() === 'corrupt') throw new Error('file is not a database');
       if (condition.getState() === 'never-opens') return new Promise(() => undefined);

@@ -33,6 +33,8 @@ export function StorageProvider({ children }: PropsWithChildren): ReactElement {
   const [deletionCount, setDeletionCount] = useState(0);
   const hasFailedWrite = useStore(writeQueue.state, (state) => state.failure !== null);
 
+  useEffect(() => () => void database.close(), [database]);
+
   useEffect(() => {
     if (!hasFailedWrite) return;
     const retryTimer = setInterval(() => void writeQueue.flush(), RETRY_INTERVAL_MS);
@@ -41,11 +43,10 @@ export function StorageProvider({ children }: PropsWithChildren): ReactElement {
 
   const value = useMemo(() => {
     async function deleteAllData(): Promise<void> {
-      // Files go first, because on a full phone the database needs their space to commit.
       services.clearFileCache();
       await services.packSource.removePack();
       writeQueue.clear();
-      await database.deleteAllRows();
+      await database.deleteAllData();
       setDeletionCount((count) => count + 1);
     }
     return { database, writeQueue, deletionCount, deleteAllData };

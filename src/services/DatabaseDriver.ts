@@ -12,4 +12,6 @@ export interface SqlConnection {
 export interface DatabaseDriver {
   openFile(): Promise<SqlConnection>;
   openInMemory(): Promise<SqlConnection>;
+  /** The file must be closed. */
+  deleteFile(): Promise<void>;
 }

@@ -25,18 +25,26 @@ export class AppDatabase {
     return this.runExclusive((connection) => runTransaction(connection, operation));
   }
 
-  /** Empties every table, then drops the freed pages and the write-ahead log. */
-  async deleteAllRows(): Promise<void> {
-    await this.write(async (connection) => {
-      const tables = await connection.execute<{ name: string }>(
-        "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
-      );
-      const deletions = tables.map(({ name }) => `DELETE FROM "${name}";`);
-      await connection.executeScript(['PRAGMA defer_foreign_keys = ON;', ...deletions].join('\n'));
+  /**
+   * Deletes the file rather than its rows, which also works on a full disk or a corrupt file.
+   * Closing removes the write-ahead log. The next operation creates an empty database.
+   */
+  deleteAllData(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.closeConnection();
+      await this.driver.deleteFile();
+      this.openFailure.setState(null);
     });
-    await this.runExclusive((connection) =>
-      connection.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
-    );
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.closeConnection());
+  }
+
+  private async closeConnection(): Promise<void> {
+    const connection = await this.connection?.catch(() => null);
+    this.connection = null;
+    await connection?.close();
   }
 
   private runExclusive<Result>(operation: SqlOperation<Result>): Promise<Result> {

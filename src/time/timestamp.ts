@@ -53,3 +53,8 @@ export function formatUtcOffset(utcOffsetMinutes: number): string {
   const sign = utcOffsetMinutes < 0 ? '-' : '+';
   return `UTC${sign}${formatClockTime({ epochMs: 0, utcOffsetMinutes: Math.abs(utcOffsetMinutes) })}`;
 }
+
+/** `14:05 on 9 Jan 2027` */
+export function formatTimeAndDate(timestamp: Timestamp): string {
+  return `${formatClockTime(timestamp)} on ${formatCalendarDate(timestamp)}`;
+}

@@ -1,7 +1,9 @@
 // DatabaseDriver on expo-sqlite.
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { DatabaseDriver, SqlConnection, SqlValue } from '@/src/services/DatabaseDriver';
+
+const FILE_NAME = 'topside.db';
 
 function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
@@ -24,7 +26,8 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
 export function createDeviceDatabaseDriver(getDirectory?: () => string): DatabaseDriver {
   return {
     openFile: async () =>
-      createConnection(await openDatabaseAsync('topside.db', {}, getDirectory?.())),
+      createConnection(await openDatabaseAsync(FILE_NAME, {}, getDirectory?.())),
     openInMemory: async () => createConnection(await openDatabaseAsync(':memory:')),
+    deleteFile: () => deleteDatabaseAsync(FILE_NAME, getDirectory?.()),
   };
 }
