@@ -40,9 +40,10 @@ module.exports = {
   projects: [
     createNodeProject('node', {
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-      testPathIgnorePatterns: ['/__tests__/corpus/', '/__tests__/src/services/device/'],
+      testPathIgnorePatterns: ['/__tests__/(corpus|native|src/services/device)/'],
     }),
     createNodeProject('corpus', { testMatch: ['<rootDir>/__tests__/corpus/**/*.test.ts'] }),
+    createNodeProject('native', { testMatch: ['<rootDir>/__tests__/native/**/*.test.ts'] }),
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],
