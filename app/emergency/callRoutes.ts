@@ -8,4 +8,9 @@ export type CallRouteParams = {
   CallScript: { channel?: 'phone' | 'radio' } | undefined;
 };
 
-export const callRoutes: Partial<ScreenLoaders<CallRouteParams>> = {};
+export const callRoutes: ScreenLoaders<CallRouteParams> = {
+  RegionPicker: () => require('./RegionPickerScreen').RegionPickerScreen,
+  OtherNumbers: () => require('./OtherNumbersScreen').OtherNumbersScreen,
+  Location: () => require('./LocationScreen').LocationScreen,
+  CallScript: () => require('./CallScriptScreen').CallScriptScreen,
+};

@@ -1,3 +1,28 @@
-export function CallBar(_props: { isFullSize: boolean }): null {
-  return null;
-}
+// The two call buttons above every screen: full size on Home, compact elsewhere.
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/src/ui/tokens';
+
+import { CompactCallButtons } from './CompactCallButtons';
+import { DialFailurePanel } from './DialFailurePanel';
+import { FullCallButtons } from './FullCallButtons';
+import { RegionSuggestionRow } from './RegionSuggestionRow';
+
+export const CallBar = memo(function CallBar({
+  isFullSize,
+}: {
+  isFullSize: boolean;
+}): ReactElement {
+  return (
+    <View style={styles.bar}>
+      {isFullSize ? <FullCallButtons /> : <CompactCallButtons />}
+      <RegionSuggestionRow isFullSize={isFullSize} />
+      <DialFailurePanel />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

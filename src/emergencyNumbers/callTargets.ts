@@ -1,4 +1,5 @@
 // The numbers that the user can dial: the call bar's two, and the others for the region.
+import { formatPhoneNumber } from './formatPhoneNumber';
 import { FALLBACK_HOTLINE, FALLBACK_LOCAL_NUMBER, type Region } from './regions';
 import type { CallNumbers, PlanNumbers } from './resolveCallNumbers';
 
@@ -12,6 +13,10 @@ export interface CallTarget {
 export interface OtherTarget extends CallTarget {
   /** Also shown on Home, directly below the call buttons. */
   isProminent: boolean;
+}
+
+export function formatCallTarget({ label, number }: CallTarget): string {
+  return `${label}, ${formatPhoneNumber(number)}`;
 }
 
 export function getLocalTarget({ localNumber }: CallNumbers): CallTarget {

@@ -15,9 +15,13 @@ const PUBLISHED_GROUPINGS = [
 const COUNTRY_CODE_PATTERN =
   /^\+([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
 
+export function isShortCode(phoneNumber: string): boolean {
+  return phoneNumber.length <= MAX_SHORT_CODE_LENGTH;
+}
+
 /** Adds spaces only. A short code, or text that is not a plain number, is returned unchanged. */
 export function formatPhoneNumber(phoneNumber: string): string {
-  if (phoneNumber.length <= MAX_SHORT_CODE_LENGTH || !/^\+?\d+$/.test(phoneNumber)) {
+  if (isShortCode(phoneNumber) || !/^\+?\d+$/.test(phoneNumber)) {
     return phoneNumber;
   }
   for (const grouping of PUBLISHED_GROUPINGS) {

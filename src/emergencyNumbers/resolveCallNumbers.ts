@@ -36,7 +36,8 @@ export interface CallNumbers {
   localNumber: string;
   /** 'missing': the region has no published number, so `localNumber` is the fallback. */
   localNumberCaveat: 'unconfirmed' | 'missing' | null;
-  hotline: { label: string; number: string };
+  /** `label` is `null` for a plan's own hotline. */
+  hotline: { label: string | null; number: string };
 }
 
 const FALLBACK_NUMBERS: CallNumbers = {
@@ -79,7 +80,7 @@ function createPlanNumbers(plan: PlanNumbers): CallNumbers {
     localNumber: plan.localNumber,
     localNumberCaveat: region?.localNumber === plan.localNumber ? findCaveat(region) : null,
     hotline: bundledHotlines.find(({ number }) => number === plan.hotlineNumber) ?? {
-      label: 'From your plan',
+      label: null,
       number: plan.hotlineNumber,
     },
   };

@@ -8,10 +8,16 @@ export interface LastDive {
   gasName?: string;
 }
 
+export interface Vessel {
+  name?: string;
+  callSign?: string;
+  mmsi?: string;
+}
+
 export interface CasualtyDetails {
   callerName?: string;
   callbackNumber?: string;
-  /** Keys of `SYMPTOMS` in src/callScript/choices.ts. */
+  /** Keys of `SYMPTOMS` in src/callScript/symptoms.ts. */
   symptomKeys?: string[];
   otherSymptoms?: string;
   /** Milliseconds since the Unix epoch. */
@@ -23,6 +29,6 @@ export interface CasualtyDetails {
   medicalHistory?: string;
   allergies?: string;
   /** Replaces the plan's vessel in the radio call. */
-  vesselName?: string;
+  vessel?: Vessel;
   peopleOnBoardCount?: number;
 }

@@ -1,4 +1,4 @@
-// A position reported by the phone, and the rules about its age, accuracy and movement.
+// A position reported by the phone, and the rules about its age and accuracy.
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { Position } from './geometry';
@@ -13,14 +13,22 @@ export interface PositionFix extends Position {
 const MAX_CURRENT_FIX_AGE_MS = 10 * 60_000;
 const MAX_PRECISE_ACCURACY_M = 500;
 
-/** Such as "25 minutes ago" for a fix older than 10 minutes, else `null`. */
-export function formatFixAge({ atMs }: { atMs: number }, nowMs: number): string | null {
-  if (nowMs - atMs <= MAX_CURRENT_FIX_AGE_MS) return null;
-  return formatDistanceStrict(atMs, nowMs, { addSuffix: true });
+export function isCurrent({ atMs }: PositionFix, nowMs: number): boolean {
+  return nowMs - atMs <= MAX_CURRENT_FIX_AGE_MS;
 }
 
-export function isApproximate({ accuracyM }: PositionFix): boolean {
-  return accuracyM !== null && accuracyM > MAX_PRECISE_ACCURACY_M;
+export function isApproximate(fix: PositionFix): fix is PositionFix & { accuracyM: number } {
+  return fix.accuracyM !== null && fix.accuracyM > MAX_PRECISE_ACCURACY_M;
+}
+
+/** Whether rescuers could find the caller from this fix alone. */
+export function isReliable(fix: PositionFix | null, nowMs: number): boolean {
+  return fix !== null && isCurrent(fix, nowMs) && !isApproximate(fix);
+}
+
+/** Such as "25 minutes ago" for a fix older than 10 minutes, else `null`. */
+export function formatFixAge(fix: PositionFix, nowMs: number): string | null {
+  return isCurrent(fix, nowMs) ? null : formatDistanceStrict(fix.atMs, nowMs, { addSuffix: true });
 }
 
 export function formatAccuracy(accuracyM: number): string {

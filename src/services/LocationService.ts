@@ -1,1 +1,13 @@
-export type LocationService = object;
+// The phone's position and the permission to read it.
+import type { PositionFix } from '@/src/location/positionFix';
+
+/** After 'denied' the system asks again; after 'blocked' only its settings can grant access. */
+export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'blocked' | 'servicesOff';
+
+export interface LocationService {
+  /** Never shows a dialog. */
+  getAccess(): Promise<LocationAccess>;
+  requestAccess(): Promise<LocationAccess>;
+  /** Reports the last known fix, then live ones. Resolves to the function that stops it. */
+  watchPosition(onFix: (fix: PositionFix) => void): Promise<() => void>;
+}

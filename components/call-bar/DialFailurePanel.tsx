@@ -1,0 +1,52 @@
+// Shows the number in large type when the dialler does not open, as on a tablet.
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { CardContainer } from '@/components/ui/CardContainer';
+import { IconButton } from '@/components/ui/IconButton';
+import { useDialer } from '@/src/context/CallNumbersContext';
+import { formatPhoneNumber, isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { createThemedStyles } from '@/src/hooks/usePalette';
+import { spacing } from '@/src/ui/tokens';
+
+export function DialFailurePanel(): ReactElement | null {
+  const styles = useStyles();
+  const { failedTarget, dismissFailure } = useDialer();
+  useAnnouncement(
+    failedTarget && `The call did not start. Dial ${failedTarget.number} on any phone.`,
+  );
+  if (!failedTarget) return null;
+
+  return (
+    <CardContainer style={styles.panel}>
+      <View style={styles.titleRow}>
+        <View style={styles.labels}>
+          <AppText variant="bodyStrong" color="emergency" maxFontSizeMultiplier={1.2}>
+            The call did not start
+          </AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+            Dial this on any phone:
+          </AppText>
+        </View>
+        <IconButton icon="close" accessibilityLabel="Hide number" onPress={dismissFailure} />
+      </View>
+      <AppText selectable variant={isShortCode(failedTarget.number) ? 'display' : 'title'}>
+        {formatPhoneNumber(failedTarget.number)}
+      </AppText>
+    </CardContainer>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  panel: {
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.sm,
+    borderWidth: 2,
+    borderColor: palette.emergency.text,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flex: 1 },
+}));

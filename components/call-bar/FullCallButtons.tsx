@@ -1,0 +1,133 @@
+// The call bar on Home: the title, Settings and the two large ringed buttons.
+import { Ionicons } from '@react-native-vector-icons/ionicons';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { useCallNumbers } from '@/src/context/CallNumbersContext';
+import {
+  type CallTarget,
+  getHotlineTarget,
+  getLocalTarget,
+} from '@/src/emergencyNumbers/callTargets';
+import { describeHotline, describeLocalNumber } from '@/src/emergencyNumbers/describeCallNumbers';
+import { formatPhoneNumber, isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
+import { createThemedStyles, usePalette } from '@/src/hooks/usePalette';
+import { iconSize, radius, spacing, type TextVariant } from '@/src/ui/tokens';
+
+import { CallPressTarget } from './CallPressTarget';
+
+// These buttons do not scroll, so a short window or large text gets the dense layout.
+const MAX_FONT_SCALE = 1.25;
+const MIN_SPACIOUS_HEIGHT = 740;
+
+export function FullCallButtons(): ReactElement {
+  const navigation = useNavigation();
+  const { callNumbers } = useCallNumbers();
+  return (
+    <>
+      <TitleBar
+        eyebrow="Topside"
+        title="Call for help first"
+        accessory={
+          <IconButton
+            icon="settings-outline"
+            accessibilityLabel="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+      />
+      <FullCallButton
+        target={getLocalTarget(callNumbers)}
+        caption={describeLocalNumber(callNumbers)}
+      />
+      <FullCallButton
+        target={getHotlineTarget(callNumbers)}
+        caption={describeHotline(callNumbers)}
+      />
+    </>
+  );
+}
+
+function selectNumberVariant(phoneNumber: string, isDense: boolean): TextVariant {
+  if (isShortCode(phoneNumber)) return isDense ? 'title' : 'display';
+  return isDense ? 'heading' : 'instruction';
+}
+
+function FullCallButton({
+  target,
+  caption,
+}: {
+  target: CallTarget;
+  caption: string | null;
+}): ReactElement {
+  const styles = useStyles();
+  const { fill } = usePalette()[target.kind];
+  const { height, fontScale } = useWindowDimensions();
+  const isDense = height / Math.min(fontScale, MAX_FONT_SCALE) < MIN_SPACIOUS_HEIGHT;
+  const textProps = { color: 'onFill', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+  return (
+    <CallPressTarget
+      target={target}
+      accessibilityHint={caption ?? undefined}
+      style={[styles.button, isDense && styles.denseButton, { backgroundColor: fill }]}
+    >
+      <View style={styles.ring}>
+        <View style={[styles.disc, isDense && styles.denseDisc]}>
+          <Ionicons
+            aria-hidden
+            name="call"
+            size={isDense ? iconSize.medium : iconSize.hero}
+            color={fill}
+          />
+        </View>
+      </View>
+      <View style={styles.labels}>
+        <AppText variant={isDense ? 'label' : 'bodyStrong'} {...textProps}>
+          {target.label}
+        </AppText>
+        <AppText variant={selectNumberVariant(target.number, isDense)} {...textProps}>
+          {formatPhoneNumber(target.number)}
+        </AppText>
+        {caption && (
+          <AppText variant={isDense ? 'small' : 'caption'} {...textProps}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+    </CallPressTarget>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  button: {
+    minHeight: 96,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.hero,
+    boxShadow: `0 4px 10px ${palette.shadow}`,
+  },
+  denseButton: {
+    minHeight: 68,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+  },
+  ring: { padding: 6, borderRadius: radius.pill, backgroundColor: palette.onFillRing },
+  disc: {
+    width: 62,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.onFill,
+  },
+  denseDisc: { width: 38 },
+  labels: { flex: 1 },
+}));

@@ -1,0 +1,71 @@
+// The Radio tab: the MAYDAY and PAN-PAN calls on the distress channel.
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { CardContainer } from '@/components/ui/CardContainer';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { buildRadioScript, type RadioCall } from '@/src/callScript/buildRadioScript';
+import { RADIO_CALLS } from '@/src/callScript/callGuidance';
+import type { ScriptField, ScriptInput } from '@/src/callScript/scriptLine';
+import { DISTRESS_CHANNEL } from '@/src/emergencyNumbers/regions';
+import { spacing } from '@/src/ui/tokens';
+
+import { GuidanceCard } from './GuidanceCard';
+import { ScriptCard } from './ScriptCard';
+
+interface RadioScriptProps {
+  input: ScriptInput;
+  onEdit: (field: ScriptField) => void;
+}
+
+export function RadioScript({ input, onEdit }: RadioScriptProps): ReactElement {
+  const [selectedCall, setSelectedCall] = useState<RadioCall>('mayday');
+  const { purpose, instruction, guidance } = RADIO_CALLS[selectedCall];
+  const planChannel = input.incident.plan?.radioChannel;
+  return (
+    <>
+      <CardContainer style={styles.callCard}>
+        <View style={styles.channelRow}>
+          <IconTile icon={Number(DISTRESS_CHANNEL)} tone="emergency" />
+          <View style={styles.labels}>
+            <AppText variant="bodyStrong">VHF channel {DISTRESS_CHANNEL}</AppText>
+            <AppText variant="caption">{instruction}</AppText>
+          </View>
+        </View>
+        <ButtonRow>
+          {(['mayday', 'panPan'] as const).map((call) => (
+            <ChoiceChip
+              key={call}
+              role="radio"
+              label={RADIO_CALLS[call].label}
+              isSelected={call === selectedCall}
+              onPress={() => setSelectedCall(call)}
+            />
+          ))}
+        </ButtonRow>
+        <AppText variant="caption" color="secondaryText">
+          {purpose}
+        </AppText>
+      </CardContainer>
+      <ScriptCard paragraphs={buildRadioScript(input, selectedCall)} onEdit={onEdit} />
+      <GuidanceCard title="After you say Over" guidance={guidance} />
+      {planChannel && planChannel !== DISTRESS_CHANNEL && (
+        <Notice
+          tone="primary"
+          icon="boat"
+          message={`Your plan’s working channel is ${planChannel}. Call for help on ${DISTRESS_CHANNEL} first.`}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  callCard: { gap: spacing.sm, padding: spacing.md },
+  channelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+});

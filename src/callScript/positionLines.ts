@@ -1,0 +1,46 @@
+// The sentences that say where the caller is: coordinates first, then a named place.
+import { describePosition } from '@/src/location/describePosition';
+import { formatSpokenCoordinates } from '@/src/location/formatCoordinates';
+import {
+  formatAccuracy,
+  formatFixAge,
+  isApproximate,
+  isReliable,
+  type PositionFix,
+} from '@/src/location/positionFix';
+
+import type { ScriptInput, ScriptLine } from './scriptLine';
+
+type DistanceText = 'kmText' | 'nauticalText';
+
+function buildFixLines(fix: PositionFix, nowMs: number, distanceText: DistanceText): ScriptLine[] {
+  const age = formatFixAge(fix, nowMs);
+  const { town, settlement } = describePosition(fix);
+  const landmarks = settlement ? [town, settlement] : [town];
+  return [
+    {
+      before: age ? `My last known position, ${age}, was` : 'My position is',
+      value: formatSpokenCoordinates(fix),
+      after: isApproximate(fix) ? `, to within ${formatAccuracy(fix.accuracyM)}.` : '.',
+    },
+    {
+      before: 'That is',
+      value: landmarks.map((landmark) => landmark[distanceText]).join(', and '),
+    },
+  ];
+}
+
+export function buildPositionLines(
+  { incident, fix, now }: ScriptInput,
+  distanceText: DistanceText,
+): ScriptLine[] {
+  const lines = fix ? buildFixLines(fix, now.epochMs, distanceText) : [];
+  const typedLine: ScriptLine = {
+    before: 'My location:',
+    value: incident.locationText,
+    field: 'locationText',
+  };
+  // An old fix may be from another dive site, so what the user knows is said before it.
+  if (!isReliable(fix, now.epochMs)) return [typedLine, ...lines];
+  return incident.locationText ? [...lines, typedLine] : lines;
+}

@@ -1,0 +1,69 @@
+// Says why there is no reliable position, and what the user can do about it.
+import { useLocation } from '@/src/context/LocationContext';
+import { useServices } from '@/src/context/ServicesContext';
+import { isCurrent, isReliable } from '@/src/location/positionFix';
+
+import { useNow } from './useNow';
+
+export interface LocationProblem {
+  title: string;
+  message: string;
+  isAccessMissing: boolean;
+  /** Absent while the phone is searching. */
+  action?: { label: string; onPress: () => Promise<void> };
+}
+
+export function useLocationProblem(): LocationProblem | null {
+  const { openSystemSettings } = useServices();
+  const { access, fix, hasTimedOut, requestLocation } = useLocation();
+  const nowMs = useNow().epochMs;
+  if (isReliable(fix, nowMs)) return null;
+
+  const settingsAction = { label: 'Turn on location', onPress: openSystemSettings };
+  switch (access) {
+    case 'undetermined':
+    case 'denied':
+      return {
+        title: 'Find your position',
+        message: 'GPS works with no signal. Your position stays on this phone.',
+        isAccessMissing: true,
+        action: { label: 'Use my location', onPress: requestLocation },
+      };
+    case 'blocked':
+      return {
+        title: 'Location is not allowed',
+        message: 'Allow it for Topside in the phone’s settings, or type where you are.',
+        isAccessMissing: true,
+        action: settingsAction,
+      };
+    case 'servicesOff':
+      return {
+        title: 'Location is switched off',
+        message: 'Switch it on in the phone’s settings, or type where you are.',
+        isAccessMissing: true,
+        action: settingsAction,
+      };
+  }
+
+  if (fix && isCurrent(fix, nowMs)) {
+    return {
+      title: 'This position is rough',
+      message: 'Move under open sky, and check that Topside may use your precise location.',
+      isAccessMissing: false,
+      action: { label: 'Open settings', onPress: openSystemSettings },
+    };
+  }
+  if (hasTimedOut) {
+    return {
+      title: 'No GPS position yet',
+      message: 'Still searching. Move under open sky, or type where you are.',
+      isAccessMissing: false,
+      action: { label: 'Try again', onPress: requestLocation },
+    };
+  }
+  return {
+    title: 'Finding your position…',
+    message: 'Hold the phone under open sky. With no signal this can take a few minutes.',
+    isAccessMissing: false,
+  };
+}

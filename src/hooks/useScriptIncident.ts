@@ -1,0 +1,40 @@
+// The incident that the script reads from and writes to, whether or not one is open yet.
+import type { IncidentChanges } from '@/src/callScript/incidentChanges';
+import { useIncidentStore, useOpenIncident } from '@/src/context/IncidentContext';
+import { useActivePlan } from '@/src/context/PlansContext';
+import { useServices } from '@/src/context/ServicesContext';
+import { type Setting, useSetting } from '@/src/context/SettingsContext';
+import { createIncident, type Incident } from '@/src/incident/incident';
+
+// The callback number belongs to the phone, not to a casualty, so it outlives an incident.
+const CALLBACK_NUMBER_SETTING: Setting<string | undefined> = {
+  key: 'callbackNumber',
+  defaultValue: undefined,
+};
+
+interface ScriptIncident {
+  /** With none open, an empty incident that is not stored. */
+  incident: Incident;
+  /** Opens an incident if none is open. */
+  saveChanges: (changes: IncidentChanges) => void;
+}
+
+export function useScriptIncident(): ScriptIncident {
+  const { clock } = useServices();
+  const incidentStore = useIncidentStore();
+  const plan = useActivePlan();
+  const [callbackNumber, storeCallbackNumber] = useSetting(CALLBACK_NUMBER_SETTING);
+  const incident = useOpenIncident() ?? { ...createIncident('', clock.getTimestamp()), plan };
+
+  function saveChanges(changes: IncidentChanges): void {
+    incidentStore.updateIncident(changes);
+    if (changes.details && changes.details.callbackNumber !== callbackNumber) {
+      storeCallbackNumber(changes.details.callbackNumber);
+    }
+  }
+
+  return {
+    incident: { ...incident, details: { callbackNumber, ...incident.details } },
+    saveChanges,
+  };
+}
