@@ -5,7 +5,7 @@ import {
   formatAccuracy,
   formatFixAge,
   isApproximate,
-  isReliable,
+  isCurrent,
   type PositionFix,
 } from '@/src/location/positionFix';
 
@@ -41,6 +41,6 @@ export function buildPositionLines(
     field: 'locationText',
   };
   // An old fix may be from another dive site, so what the user knows is said before it.
-  if (!isReliable(fix, now.epochMs)) return [typedLine, ...lines];
-  return incident.locationText ? [...lines, typedLine] : lines;
+  if (!fix || !isCurrent(fix, now.epochMs)) return [typedLine, ...lines];
+  return incident.locationText || isApproximate(fix) ? [...lines, typedLine] : lines;
 }
