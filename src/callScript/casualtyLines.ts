@@ -82,15 +82,3 @@ export function buildHistoryLines({ details }: Incident): ScriptLine[] {
     { before: 'Allergies:', value: allergies, field: 'allergies' },
   ];
 }
-
-/** The gaps in what the phone script says about the casualty. */
-export function countMissingDetails(incident: Incident): number {
-  // The time and the depth unit change only the wording of a value, not whether it is missing.
-  const { startedAt } = incident;
-  return [
-    ...buildSymptomLines(incident),
-    buildOnsetLine(incident, startedAt),
-    ...buildDiveLines(incident, startedAt, 'metres'),
-    ...buildHistoryLines(incident),
-  ].filter(({ value }) => value === null).length;
-}

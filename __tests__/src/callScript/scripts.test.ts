@@ -1,6 +1,6 @@
 import { buildPhoneScript } from '@/src/callScript/buildPhoneScript';
 import { buildRadioScript } from '@/src/callScript/buildRadioScript';
-import { countMissingDetails } from '@/src/callScript/casualtyLines';
+import { countMissingDetails } from '@/src/callScript/countMissingDetails';
 import { listCasualtyFacts } from '@/src/callScript/listCasualtyFacts';
 import { formatScriptLine } from '@/src/callScript/scriptLine';
 import { createIncident } from '@/src/incident/incident';
