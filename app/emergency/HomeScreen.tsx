@@ -13,6 +13,7 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { TileGrid } from '@/components/ui/TileGrid';
 import { useIncidentStore } from '@/src/context/IncidentContext';
 import { useStore } from '@/src/hooks/useStore';
+import { DISCLAIMER } from '@/src/text/disclaimer';
 
 export function HomeScreen(): ReactElement {
   const { navigate } = useNavigation();
@@ -43,8 +44,7 @@ export function HomeScreen(): ReactElement {
         />
       </TileGrid>
       <AppText variant="small" color="secondaryText" isCentered>
-        Not a medical device. It does not replace calling emergency services, or hands-on first-aid
-        and oxygen training.
+        {DISCLAIMER}
       </AppText>
       {hasClosedIncident && (
         <NavigationRow
