@@ -88,7 +88,6 @@ export const ILLUSTRATION_SOURCES: Record<string, number> = {
   nosebleed: require('@/assets/illustrations/nosebleed.svg'),
   'note-time': require('@/assets/illustrations/note-time.svg'),
   'open-airway': require('@/assets/illustrations/open-airway.svg'),
-  'open-airway-baby': require('@/assets/illustrations/open-airway-baby.svg'),
   'open-airway-child-baby': require('@/assets/illustrations/open-airway-child-baby.svg'),
   'out-of-water': require('@/assets/illustrations/out-of-water.svg'),
   'own-medicine': require('@/assets/illustrations/own-medicine.svg'),
