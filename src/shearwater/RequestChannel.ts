@@ -31,10 +31,6 @@ export class RequestChannel {
     return this.transport.variant;
   }
 
-  get isConnected(): boolean {
-    return this.isLinkUp;
-  }
-
   /** Sends `payload` and waits for no response. */
   async send(payload: number[]): Promise<void> {
     if (!this.isLinkUp) throw new DiveComputerError('disconnected', 'The link is down');

@@ -36,8 +36,7 @@ export async function readCompressedLog(
       return await transferLog(channel, address, signal);
     } catch (error) {
       if (!hasErrorCode(error, 'timeout', 'invalid_response')) throw error;
-      // The transfer can still be open. If the link is down, the next request reports that.
-      await closeTransfer(channel).catch(() => undefined);
+      await closeTransfer(channel);
       if (attempt === MAX_ATTEMPT_COUNT) throw error;
       await delay(RETRY_DELAY_MS);
     }

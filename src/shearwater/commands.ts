@@ -43,8 +43,9 @@ export function readBlock(channel: RequestChannel, blockNumber: number): Promise
   return runCommand(channel, request, [0x76, counter]);
 }
 
+/** Never rejects: the data already received stays valid, and the next request reports a dead link. */
 export async function closeTransfer(channel: RequestChannel): Promise<void> {
-  await runCommand(channel, [0x37], [0x77, 0x00]);
+  await runCommand(channel, [0x37], [0x77, 0x00]).catch(() => undefined);
 }
 
 /** Makes the computer leave Bluetooth mode. It sends no response. */

@@ -1,6 +1,8 @@
 // How a Shearwater appears over Bluetooth LE: its advertised names and its GATT services.
 import type { ProtocolVariant } from './transport';
 
+export const SCAN_DURATION_MS = 20_000;
+
 export interface GattProfile {
   variant: ProtocolVariant;
   serviceUuid: string;

@@ -9,9 +9,9 @@ import { hasPrefix, readUint, splitBytes } from './bytes';
 import { hasErrorCode } from './DiveComputerError';
 import type { RequestChannel } from './RequestChannel';
 
-const MANIFEST_ADDRESS = 0xe0000000;
+export const MANIFEST_ADDRESS = 0xe0000000;
 const ENTRY_SIZE = 32;
-const PAGE_SIZE = 48 * ENTRY_SIZE;
+export const MANIFEST_PAGE_SIZE = 48 * ENTRY_SIZE;
 const VALID_MARKER = [0xa5, 0xc4];
 const DELETED_MARKER = [0x5a, 0x23];
 const OFFSETS = { diveNumber: 2, startTime: 4, duration: 12, maxDepth: 16, address: 20, units: 28 };
@@ -34,7 +34,12 @@ export async function readManifest(
 ): Promise<ManifestEntry[]> {
   const entries: ManifestEntry[] = [];
   const seenPages = new Set<string>();
-  let page: Uint8Array | null = await readMemory(channel, MANIFEST_ADDRESS, PAGE_SIZE, signal);
+  let page: Uint8Array | null = await readMemory(
+    channel,
+    MANIFEST_ADDRESS,
+    MANIFEST_PAGE_SIZE,
+    signal,
+  );
   while (page && !seenPages.has(toHex(page))) {
     seenPages.add(toHex(page));
     for (const record of splitBytes(page, ENTRY_SIZE)) {
@@ -52,7 +57,7 @@ async function readNextPage(
   signal: AbortSignal,
 ): Promise<Uint8Array | null> {
   try {
-    return await readMemory(channel, MANIFEST_ADDRESS, PAGE_SIZE, signal);
+    return await readMemory(channel, MANIFEST_ADDRESS, MANIFEST_PAGE_SIZE, signal);
   } catch (error) {
     if (hasErrorCode(error, 'refused')) return null;
     throw error;

@@ -42,7 +42,6 @@ export interface ShearwaterSession {
   identity: DeviceIdentity;
   /** The computer's dives, newest first. */
   manifest: ManifestEntry[];
-  isConnected(): boolean;
   /** Returns the decompressed log, which has the layout of a .swlogdata file. */
   downloadLog(entry: ManifestEntry, signal: AbortSignal): Promise<Uint8Array>;
   /** Never rejects. */
@@ -62,7 +61,6 @@ export async function openSession(
     return {
       identity,
       manifest: await readManifest(channel, signal),
-      isConnected: () => channel.isConnected,
       downloadLog: (entry, downloadSignal) =>
         readCompressedLog(channel, baseAddress + entry.address, downloadSignal),
       close,
