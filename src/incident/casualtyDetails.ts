@@ -6,6 +6,8 @@ export interface LastDive {
   surfacedAtMs?: number;
   /** Such as "Air" or "Nitrox 32". */
   gasName?: string;
+  /** The attached dive that these values were confirmed from. */
+  attachedDive?: { id: string; revision: number };
 }
 
 export interface Vessel {
