@@ -3,6 +3,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { CallNumbersProvider } from '@/src/context/CallNumbersContext';
+import { CountdownProvider } from '@/src/context/CountdownContext';
 import { CprSessionProvider } from '@/src/context/CprSessionContext';
 import { IncidentProvider } from '@/src/context/IncidentContext';
 import { LocationProvider } from '@/src/context/LocationContext';
@@ -26,7 +27,9 @@ export function AppProviders({
               <LocationProvider>
                 <CallNumbersProvider>
                   <CprSessionProvider>
-                    <ResearchProvider>{children}</ResearchProvider>
+                    <CountdownProvider>
+                      <ResearchProvider>{children}</ResearchProvider>
+                    </CountdownProvider>
                   </CprSessionProvider>
                 </CallNumbersProvider>
               </LocationProvider>
