@@ -5,7 +5,7 @@ import { type DepthUnit, formatDepth, roundDepth } from '@/src/dives/depthUnit';
 import type { NoAnalysisReason } from './analyzeDiveSequence';
 import type { OutOfRangeReason } from './dcsModel';
 import { formatGradientFactors, type GradientFactors } from './gradientFactors';
-import type { CeilingSummary } from './summarizeCeiling';
+import type { CeilingStatus, CeilingSummary } from './summarizeCeiling';
 
 const { envelope } = dcsModel;
 const MIN_QUOTED_PROBABILITY = 0.0001;
@@ -17,6 +17,11 @@ export const DCS_POPULATION_CAPTION =
 export function formatDcsFigure(dcsProb: number): string {
   if (dcsProb < MIN_QUOTED_PROBABILITY) return 'fewer than 1 in 10,000';
   return `about 1 in ${Number((1 / dcsProb).toPrecision(1)).toLocaleString('en-GB')}`;
+}
+
+/** A compartment at or below surface pressure reads 0%, as on a dive computer. */
+export function formatSurfaceGf(surfaceGf: number): string {
+  return `${Math.round(Math.max(0, surfaceGf) * 100)}%`;
 }
 
 export function describeOutOfRangeReason(reason: OutOfRangeReason, unit: DepthUnit): string {
@@ -57,6 +62,13 @@ export const NO_ANALYSIS_DESCRIPTIONS: Record<NoAnalysisReason, string> = {
   too_long: 'The log runs for more than a week, so its times are probably wrong.',
 };
 
+export const CEILING_TITLES: Record<CeilingStatus, string> = {
+  no_ceiling: 'No ceiling',
+  below_ceiling: 'Stayed below the ceiling',
+  above_ceiling: 'Above your chosen GF ceiling',
+  beyond_model_limit: 'Beyond the model’s limit',
+};
+
 export function describeCeiling(
   { status, deepestCeilingM, maxExcessM }: CeilingSummary,
   gradientFactors: GradientFactors,
@@ -65,26 +77,11 @@ export function describeCeiling(
   const setting = formatGradientFactors(gradientFactors);
   const excess =
     roundDepth(maxExcessM, unit) > 0 ? `up to ${formatDepth(maxExcessM, unit)}` : 'just';
-  switch (status) {
-    case 'no_ceiling':
-      return {
-        title: 'No ceiling',
-        message: `At ${setting} this dive needed no decompression stop.`,
-      };
-    case 'below_ceiling':
-      return {
-        title: 'Stayed below the ceiling',
-        message: `At ${setting} the ceiling reached ${formatDepth(deepestCeilingM, unit)}.`,
-      };
-    case 'above_ceiling':
-      return {
-        title: 'Above your chosen GF ceiling',
-        message: `The profile went ${excess} above the ceiling at ${setting}, but stayed within the model’s limit (GF 100). A dive computer may show a different ceiling.`,
-      };
-    case 'beyond_model_limit':
-      return {
-        title: 'Beyond the model’s limit',
-        message: `The profile went shallower than the model allows even at GF 100, and ${excess} above the ceiling at ${setting}.`,
-      };
-  }
+  const messages: Record<CeilingStatus, string> = {
+    no_ceiling: `At ${setting} the model required no decompression stop.`,
+    below_ceiling: `At ${setting} the ceiling, the shallowest depth allowed, reached ${formatDepth(deepestCeilingM, unit)}.`,
+    above_ceiling: `The profile went ${excess} above the ceiling at ${setting}, but stayed within the model’s limit (GF 100). A dive computer may show a different ceiling.`,
+    beyond_model_limit: `The profile went shallower than the model allows even at GF 100, and ${excess} above the ceiling at ${setting}.`,
+  };
+  return { title: CEILING_TITLES[status], message: messages[status] };
 }

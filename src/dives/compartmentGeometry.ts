@@ -1,10 +1,18 @@
 // Scales the 16 compartment bars. Heights are fractions of the chart's height.
-import { calculateSurfaceGf, SURFACE_PRESSURE_BAR, type Tissue } from '@/src/decompression/zhl16c';
+import { formatSurfaceGf } from '@/src/decompression/describeResult';
+import {
+  calculateSurfaceGf,
+  NITROGEN_COEFFICIENTS,
+  SURFACE_PRESSURE_BAR,
+  type Tissue,
+} from '@/src/decompression/zhl16c';
 
 // Below this height a bar shows pressure up to surface pressure; above it, the surface GF. Every
 // compartment's limit is then at the same height, and an unloaded compartment is still visible.
 const SURFACE_PRESSURE_HEIGHT = 0.28;
 const HEADROOM_FACTOR = 1.08;
+// Helium never decays to exactly 0; less than this rounds to 0.00 bar.
+const MIN_VISIBLE_HELIUM_BAR = 0.005;
 
 export interface CompartmentBar extends Tissue {
   surfaceGf: number;
@@ -15,7 +23,7 @@ export interface CompartmentBar extends Tissue {
   startHeight: number;
 }
 
-interface CompartmentGeometry {
+export interface CompartmentGeometry {
   bars: CompartmentBar[];
   /** Takes a fraction: 0 is surface pressure and 1 the M-value. */
   calculateGfHeight: (gf: number) => number;
@@ -53,4 +61,23 @@ export function createCompartmentGeometry(
     };
   });
   return { bars, calculateGfHeight };
+}
+
+export function hasVisibleHelium({ he }: Tissue): boolean {
+  return he >= MIN_VISIBLE_HELIUM_BAR;
+}
+
+export function describeCompartment(
+  bar: CompartmentBar,
+  index: number,
+): { title: string; values: string } {
+  const values = [
+    `Nitrogen ${bar.n2.toFixed(2)} bar`,
+    hasVisibleHelium(bar) && `helium ${bar.he.toFixed(2)} bar`,
+    `started at ${bar.startBar.toFixed(2)} bar`,
+  ];
+  return {
+    title: `Compartment ${index + 1} (${NITROGEN_COEFFICIENTS[index].halfTimeMin} min): ${formatSurfaceGf(bar.surfaceGf)} of limit`,
+    values: values.filter(Boolean).join(', '),
+  };
 }

@@ -1,10 +1,12 @@
 // Formats the dates, times and durations of dives.
 import { format } from 'date-fns/format';
 
+import { formatCount } from '@/src/text/formatCount';
 import { formatDuration } from '@/src/time/formatDuration';
 
-import { type DepthUnit, formatDepth } from './depthUnit';
+import { type DepthUnit, formatDepth, formatSpokenDepth } from './depthUnit';
 import type { Dive } from './dive';
+import type { DiveSummary } from './diveLog';
 import { formatDiveGases } from './gasMix';
 import { calculateSurfaceIntervalS } from './surfacing';
 import { convertWallClockToDate, getWallClockDate } from './wallClock';
@@ -48,4 +50,23 @@ export function formatDiveSummary(dive: Omit<Dive, 'samples'>, unit: DepthUnit):
 
 export function formatDiveSource({ source }: Pick<Dive, 'source'>): string {
   return source === 'manual' ? 'Hand-entered' : 'Recorded';
+}
+
+/** The opening sentence of a profile chart's text summary. */
+export function describeProfile(dive: Omit<Dive, 'samples'>, unit: DepthUnit): string {
+  const depth = formatSpokenDepth(dive.maxDepthM, unit);
+  return `Dive profile: ${formatDiveDuration(dive.durationS)}, down to ${depth}, ${formatDiveGases(dive)}.`;
+}
+
+/** `3 dives · max 31.2 m`. */
+export function formatDaySummary(dives: Pick<Dive, 'maxDepthM'>[], unit: DepthUnit): string {
+  if (dives.length === 0) return 'Note only';
+  const maxDepthM = Math.max(...dives.map((dive) => dive.maxDepthM));
+  return `${formatCount(dives.length, 'dive')} · max ${formatDepth(maxDepthM, unit)}`;
+}
+
+/** `Dive 1 of 2` or `Dive 2 · after 1 h 05 min`. */
+export function formatSequencePosition(dives: DiveSummary[], index: number): string {
+  if (index === 0) return `Dive 1 of ${dives.length}`;
+  return `Dive ${index + 1} · after ${formatSurfaceInterval(dives[index - 1], dives[index])}`;
 }

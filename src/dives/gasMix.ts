@@ -32,3 +32,12 @@ export function formatDiveGases({ mode, gas }: Pick<Dive, 'mode' | 'gas'>): stri
       return 'Freedive';
   }
 }
+
+export function describeStartingGas({ mode, gas }: Pick<Dive, 'mode' | 'gas'>): {
+  label: string;
+  value: string;
+} {
+  if (mode === 'freedive') return { label: 'Type', value: 'Freedive' };
+  if (mode === 'gauge') return { label: 'Gas', value: 'Unknown' };
+  return { label: mode === 'closed_circuit' ? 'Diluent' : 'Gas', value: formatGasName(gas[0]) };
+}

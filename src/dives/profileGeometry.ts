@@ -14,6 +14,7 @@ import { downsamplePoints } from './profilePoints';
 
 const MARGIN = { top: 10, right: 10, bottom: 24, left: 44 };
 const BUCKET_WIDTH = 2;
+const DEPTH_TICK_SPACING = 36;
 const MIN_TIME_TICK_SPACING = 56;
 const TIME_LABEL_HALF_WIDTH = 20;
 const CEILING_LABEL_SIZE = { width: 48, height: 17 };
@@ -24,6 +25,8 @@ interface Tick {
 }
 
 export interface ProfileGeometry {
+  width: number;
+  height: number;
   plot: { left: number; right: number; top: number; bottom: number };
   /** Seconds to x. */
   timeScale: ScaleLinear<number, number>;
@@ -72,12 +75,16 @@ export function createProfileGeometry(
   ).nice(8);
   const depthScale = unitScale.copy().domain([0, convertToMetres(unitScale.domain()[1], unit)]);
 
-  const depthTicks = unitScale.ticks(4).map((depth) => ({
-    position: unitScale(depth),
-    label: `${depth} ${DEPTH_UNIT_SYMBOLS[unit]}`,
-  }));
+  const depthTicks = unitScale
+    .ticks((plot.bottom - plot.top) / DEPTH_TICK_SPACING)
+    .map((depth) => ({
+      position: unitScale(depth),
+      label: `${depth} ${DEPTH_UNIT_SYMBOLS[unit]}`,
+    }));
 
   return {
+    width,
+    height,
     plot,
     timeScale,
     depthScale,

@@ -44,7 +44,16 @@ export function formatGasSwitch({ tS, depthM, label }: GasSwitch, unit: DepthUni
   return `${label} at ${formatDepth(depthM, unit)}, ${formatStopwatch(tS * 1000)}`;
 }
 
-export function findNearestPointIndex(points: CeilingPoint[], tS: number): number {
+/** `21:10 · 19 m · ceiling 5.4 m`. */
+export function formatProfilePoint(
+  { tS, depthM, ceilingM }: CeilingPoint,
+  unit: DepthUnit,
+): string {
+  const position = `${formatStopwatch(tS * 1000)} · ${formatDepth(depthM, unit)}`;
+  return ceilingM > 0 ? `${position} · ceiling ${formatDepth(ceilingM, unit)}` : position;
+}
+
+export function findNearestPoint(points: CeilingPoint[], tS: number): CeilingPoint {
   let lowIndex = 0;
   let highIndex = points.length - 1;
   while (highIndex - lowIndex > 1) {
@@ -52,7 +61,7 @@ export function findNearestPointIndex(points: CeilingPoint[], tS: number): numbe
     if (points[middleIndex].tS <= tS) lowIndex = middleIndex;
     else highIndex = middleIndex;
   }
-  return tS - points[lowIndex].tS < points[highIndex].tS - tS ? lowIndex : highIndex;
+  return points[tS - points[lowIndex].tS < points[highIndex].tS - tS ? lowIndex : highIndex];
 }
 
 /**

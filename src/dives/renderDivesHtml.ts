@@ -48,7 +48,7 @@ computer showed. A thick amber line is above that ceiling; a thicker red line is
 <figure style="margin: 10pt 0 0; break-inside: avoid">
   <strong>Dive {{number}} · {{start}} · {{source}}</strong>
   {{#chart}}
-  <svg viewBox="0 0 {{size.width}} {{size.height}}" width="100%" font-size="11" fill="{{palette.secondaryText}}" stroke-linecap="round" stroke-linejoin="round">
+  <svg viewBox="0 0 {{width}} {{height}}" width="100%" font-size="11" fill="{{palette.secondaryText}}" stroke-linecap="round" stroke-linejoin="round">
     {{#layers}}
     <path d="{{path}}" fill="{{paint.fill}}"{{#paint.stroke}} stroke="{{.}}" stroke-width="{{paint.strokeWidth}}"{{/paint.stroke}}{{#paint.strokeDasharray}} stroke-dasharray="{{.}}"{{/paint.strokeDasharray}}/>
     {{/layers}}
@@ -81,7 +81,6 @@ export function renderDivesHtml(analyzedDives: AnalyzedDive[], unit: DepthUnit):
   }));
   return Mustache.render(TEMPLATE, {
     dives,
-    size: CHART_SIZE,
     palette: lightPalette,
     gradientFactors: formatGradientFactors(DEFAULT_GRADIENT_FACTORS),
   });

@@ -5,18 +5,19 @@ import type { SqlConnection, SqlValue } from '@/src/services/DatabaseDriver';
 type DayRow = Omit<DiveDay, 'startsFresh' | 'dives'> & { startsFresh: number };
 type DiveRow = Omit<DiveSummary, 'gas'> & { gas: string };
 
+export const FIRST_PAGE_DAY_COUNT = 30;
+
 export interface LogPage {
   /** Newest first. */
   days: DiveDay[];
-  totalDayCount: number;
   totalDiveCount: number;
 }
 
 /** The latest days of the phone owner's log. */
 export async function selectLogPage(connection: SqlConnection, dayLimit: number): Promise<LogPage> {
   const [totals] = await connection.execute<Omit<LogPage, 'days'>>(
-    `SELECT count(DISTINCT date) AS totalDayCount, count(day_id) AS totalDiveCount
-     FROM dive_days LEFT JOIN dives ON day_id = dive_days.id WHERE incident_id IS NULL`,
+    `SELECT count(*) AS totalDiveCount
+     FROM dive_days JOIN dives ON day_id = dive_days.id WHERE incident_id IS NULL`,
   );
   const days = await selectDays(connection, 'incident_id IS NULL ORDER BY date DESC LIMIT ?', [
     dayLimit,

@@ -44,6 +44,17 @@ export async function insertDives(
   return { diveIds, conflicts };
 }
 
+/** A copy is independent: editing or deleting the original leaves it unchanged. */
+export async function copyDives(
+  connection: SqlConnection,
+  summaries: DiveSummary[],
+  destination: DiveDestination,
+): Promise<DiveConflict[]> {
+  const dives: Dive[] = [];
+  for (const summary of summaries) dives.push(await selectDiveWithSamples(connection, summary));
+  return (await insertDives(connection, dives, destination)).conflicts;
+}
+
 /** Adds or replaces the dive with `diveId`. On a conflict it changes nothing. */
 export async function saveDive(
   connection: SqlConnection,

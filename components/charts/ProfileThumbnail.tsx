@@ -1,0 +1,28 @@
+// The outline of a dive in a list, stretched to the size that `style` gives it.
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { THUMBNAIL_SIZE } from '@/src/dives/thumbnailPath';
+import { usePalette } from '@/src/hooks/usePalette';
+
+interface ProfileThumbnailProps {
+  path: string;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ProfileThumbnail({ path, style }: ProfileThumbnailProps): ReactElement {
+  const { chart } = usePalette();
+  return (
+    <View aria-hidden style={style}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
+        preserveAspectRatio="none"
+      >
+        <Path d={path} fill={chart.nitrogen} />
+      </Svg>
+    </View>
+  );
+}

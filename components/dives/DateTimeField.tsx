@@ -1,0 +1,106 @@
+// A labelled wall-clock time that is chosen with the system's date and time picker.
+import { type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { PressTarget } from '@/components/ui/PressTarget';
+import { useServices } from '@/src/context/ServicesContext';
+import { formatDiveDate, formatDiveTime } from '@/src/dives/diveFormat';
+import {
+  convertDateToWallClock,
+  convertTimestampToWallClock,
+  convertWallClockToDate,
+  getWallClockDate,
+} from '@/src/dives/wallClock';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { createThemedStyles } from '@/src/hooks/usePalette';
+import { radius, spacing, touchTarget } from '@/src/ui/tokens';
+
+interface DateTimeFieldProps {
+  label: string;
+  /** Empty until a time is chosen. */
+  value: string;
+  onChange: (wallClock: string) => void;
+  /** The date on which the picker opens while `value` is empty. Defaults to today. */
+  initialDate?: string;
+  error?: string;
+}
+
+export function DateTimeField({
+  label,
+  value,
+  onChange,
+  initialDate,
+  error,
+}: DateTimeFieldProps): ReactElement {
+  const styles = useStyles();
+  const { clock, DateTimePicker } = useServices();
+  // Held in state because Android reopens its dialog whenever this Date changes.
+  const [pickerValue, setPickerValue] = useState(getPickerValue);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const text = value
+    ? `${formatDiveDate(value)}, ${formatDiveTime(value)}`
+    : 'Choose date and time';
+  useAnnouncement(error ?? null);
+
+  function getPickerValue(): Date {
+    const now = convertTimestampToWallClock(clock.getTimestamp());
+    return convertWallClockToDate(
+      value || `${initialDate ?? getWallClockDate(now)}T${formatDiveTime(now)}`,
+    );
+  }
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setPickerValue(getPickerValue());
+    setIsPickerVisible(true);
+  }
+
+  function confirmTime(date: Date): void {
+    setIsPickerVisible(false);
+    onChange(convertDateToWallClock(date));
+  }
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">{label}</AppText>
+      <PressTarget
+        accessibilityLabel={`${label}, ${text}`}
+        onPress={openPicker}
+        style={[styles.box, Boolean(error) && styles.invalidBox]}
+      >
+        <Icon name="calendar-outline" color="primary" />
+        <AppText color={value ? 'text' : 'secondaryText'}>{text}</AppText>
+      </PressTarget>
+      {error ? (
+        <AppText variant="caption" color="emergency">
+          {error}
+        </AppText>
+      ) : null}
+      <DateTimePicker
+        mode="datetime"
+        isVisible={isPickerVisible}
+        value={pickerValue}
+        onConfirm={confirmTime}
+        onCancel={() => setIsPickerVisible(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  field: { gap: spacing.xs },
+  box: {
+    minHeight: touchTarget.emergency,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: palette.controlBorder,
+    backgroundColor: palette.surface,
+  },
+  invalidBox: { borderColor: palette.emergency.text },
+}));

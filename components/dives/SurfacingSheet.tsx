@@ -1,0 +1,78 @@
+// Asks when the casualty really surfaced, then puts their last dive into the call script.
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useIncidentStore } from '@/src/context/IncidentContext';
+import { createLastDiveDetails, isConfirmedLastDive } from '@/src/dives/casualtyDives';
+import type { DiveSummary } from '@/src/dives/diveLog';
+import { convertTimestampToWallClock, convertWallClockToEpochMs } from '@/src/dives/wallClock';
+import { useNow } from '@/src/hooks/useNow';
+import type { CasualtyDetails } from '@/src/incident/casualtyDetails';
+import { formatDuration } from '@/src/time/formatDuration';
+
+import { DateTimeField } from './DateTimeField';
+
+interface SurfacingSheetProps {
+  dive: DiveSummary;
+  /** Of the open incident. */
+  details: CasualtyDetails;
+  onClose: () => void;
+}
+
+export function SurfacingSheet({ dive, details, onClose }: SurfacingSheetProps): ReactElement {
+  const incidentStore = useIncidentStore();
+  const now = useNow();
+  const [surfacedAt, setSurfacedAt] = useState(() => {
+    const epochMs = isConfirmedLastDive(dive, details.lastDive) && details.lastDive?.surfacedAtMs;
+    return epochMs ? convertTimestampToWallClock({ ...now, epochMs }) : dive.surfacedAt;
+  });
+  const surfacedAtMs = convertWallClockToEpochMs(surfacedAt, now.utcOffsetMinutes);
+  const isInFuture = surfacedAtMs > now.epochMs;
+
+  function fillScript(confirmedAtMs: number | undefined): void {
+    const lastDive = createLastDiveDetails(dive, confirmedAtMs);
+    incidentStore.updateIncident({ diverInvolved: true, details: { ...details, lastDive } });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="When did they surface?"
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label="Not sure"
+            appearance="outline"
+            onPress={() => fillScript(undefined)}
+          />
+          <ActionButton
+            label="Confirm time"
+            isDisabled={isInFuture}
+            onPress={() => fillScript(surfacedAtMs)}
+          />
+        </ButtonRow>
+      }
+    >
+      <AppText color="secondaryText">
+        {dive.source === 'manual'
+          ? 'The doctor will ask. Change the time if it is wrong.'
+          : 'Dive computer clocks are often wrong. Change the time if it is.'}
+      </AppText>
+      <DateTimeField
+        label="Surfaced from the last dive"
+        value={surfacedAt}
+        error={isInFuture ? 'That time has not come yet. Set the real time.' : undefined}
+        onChange={setSurfacedAt}
+      />
+      {!isInFuture && (
+        <AppText variant="bodyStrong">
+          That is {formatDuration(now.epochMs - surfacedAtMs)} ago.
+        </AppText>
+      )}
+    </Sheet>
+  );
+}
