@@ -12,7 +12,7 @@ export function addSampleDives(
   driver: DatabaseDriver,
   createUuid: () => string,
 ): DatabaseDriver & { scenarios: Scenario[] } {
-  const sampleDives = createScenario('sample-dives', ['none', 'added-at-launch']);
+  const sampleDives = createScenario<string>('sample-dives', ['none', 'added-at-launch']);
   return {
     ...driver,
     scenarios: [...listScenarios({ driver }), sampleDives],
