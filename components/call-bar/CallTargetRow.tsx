@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { useCardStyles } from '@/components/ui/CardContainer';
 import { IconTile } from '@/components/ui/IconTile';
 import type { CallTarget } from '@/src/emergencyNumbers/callTargets';
-import { formatPhoneNumber } from '@/src/emergencyNumbers/formatPhoneNumber';
 import { spacing } from '@/src/ui/tokens';
 
 import { CallPressTarget } from './CallPressTarget';
+import { PhoneNumberText } from './PhoneNumberText';
 
 export function CallTargetRow({ target }: { target: CallTarget }): ReactElement {
   const { card } = useCardStyles();
@@ -20,7 +20,7 @@ export function CallTargetRow({ target }: { target: CallTarget }): ReactElement 
         <AppText variant="caption" color="secondaryText">
           {target.label}
         </AppText>
-        <AppText variant="heading">{formatPhoneNumber(target.number)}</AppText>
+        <PhoneNumberText phoneNumber={target.number} variant="heading" />
       </View>
     </CallPressTarget>
   );

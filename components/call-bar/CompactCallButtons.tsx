@@ -1,101 +1,82 @@
 // The call bar on every screen but Home: two buttons side by side, and where the numbers are from.
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { PressTarget } from '@/components/ui/PressTarget';
 import { useCallNumbers } from '@/src/context/CallNumbersContext';
 import {
   type CallTarget,
   getHotlineTarget,
   getLocalTarget,
 } from '@/src/emergencyNumbers/callTargets';
-import { formatPhoneNumber, isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
-import { useNumberOrigin } from '@/src/hooks/useNumberOrigin';
+import { isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
 import { usePalette } from '@/src/hooks/usePalette';
 import { radius, spacing, touchTarget, typography } from '@/src/ui/tokens';
 
 import { CallPressTarget } from './CallPressTarget';
+import { OriginLine } from './OriginLine';
+import { PhoneNumberText } from './PhoneNumberText';
 
 // The bar does not scroll, so unlimited growth would leave no room for the screen.
 const MAX_FONT_SCALE = 1.2;
 const MIN_WIDTH_FOR_ICONS = 360;
-const ORIGIN_LINE_HEIGHT = 24;
+const CAVEAT_TEXTS = { unconfirmed: 'unconfirmed', missing: 'may not work' };
 
 export function CompactCallButtons(): ReactElement {
   const { callNumbers } = useCallNumbers();
+  const { localNumberCaveat } = callNumbers;
   return (
     <View>
       <View style={styles.buttonRow}>
-        <CompactCallButton target={getLocalTarget(callNumbers)} />
+        <CompactCallButton
+          target={getLocalTarget(callNumbers)}
+          caveat={localNumberCaveat ? CAVEAT_TEXTS[localNumberCaveat] : undefined}
+        />
         <CompactCallButton target={getHotlineTarget(callNumbers)} />
       </View>
-      <OriginLine />
+      <OriginLine maxFontScale={MAX_FONT_SCALE} />
     </View>
   );
 }
 
-function CompactCallButton({ target }: { target: CallTarget }): ReactElement {
+function CompactCallButton({
+  target,
+  caveat,
+}: {
+  target: CallTarget;
+  caveat?: string;
+}): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const backgroundColor = usePalette()[target.kind].fill;
-  const hasRoom = width / Math.min(fontScale, MAX_FONT_SCALE) >= MIN_WIDTH_FOR_ICONS;
+  const hasRoomForIcon = width >= MIN_WIDTH_FOR_ICONS * Math.min(fontScale, MAX_FONT_SCALE);
   return (
-    <CallPressTarget target={target} style={[styles.button, { backgroundColor }]}>
-      {hasRoom && <Icon name="call" color="onFill" />}
+    <CallPressTarget
+      target={target}
+      accessibilityHint={caveat}
+      style={[styles.button, { backgroundColor }]}
+    >
+      {hasRoomForIcon && <Icon name="call" color="onFill" />}
       <View style={styles.labels}>
         <AppText variant="small" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {target.label}
         </AppText>
-        <AppText
-          variant={isShortCode(target.number) ? 'button' : 'label'}
-          color="onFill"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.number}
-        >
-          {formatPhoneNumber(target.number)}
-        </AppText>
+        <View style={styles.numberRow}>
+          <PhoneNumberText
+            phoneNumber={target.number}
+            variant={isShortCode(target.number) ? 'button' : 'label'}
+            color="onFill"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.number}
+          />
+          {caveat && (
+            <AppText variant="small" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {caveat}
+            </AppText>
+          )}
+        </View>
       </View>
     </CallPressTarget>
-  );
-}
-
-function OriginLine(): ReactElement {
-  const navigation = useNavigation();
-  const { source, localNumberCaveat } = useCallNumbers().callNumbers;
-  const origin = useNumberOrigin();
-  const caveat =
-    localNumberCaveat &&
-    { unconfirmed: 'unconfirmed', missing: 'no local number' }[localNumberCaveat];
-  const text = caveat ? `${origin} · ${caveat}` : origin;
-  const color = caveat ? 'warning' : 'secondaryText';
-  const isRegionKnown = source !== 'fallback';
-  return (
-    <PressTarget
-      accessibilityLabel={`${isRegionKnown ? 'Other numbers' : 'Choose region'}. ${text}`}
-      hitSlop={(touchTarget.minimum - ORIGIN_LINE_HEIGHT) / 2}
-      onPress={() => navigation.navigate(isRegionKnown ? 'OtherNumbers' : 'RegionPicker')}
-      style={styles.originLine}
-    >
-      <Icon name={caveat ? 'warning' : 'location'} size="small" color={color} />
-      <AppText
-        variant="small"
-        color={color}
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {text}
-      </AppText>
-      <AppText
-        variant="small"
-        color="primary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.link}
-      >
-        {isRegionKnown ? 'Other numbers' : 'Choose region'}
-      </AppText>
-    </PressTarget>
   );
 }
 
@@ -115,14 +96,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   labels: { flexShrink: 1 },
-  number: { lineHeight: typography.button.lineHeight },
-  originLine: {
-    minHeight: ORIGIN_LINE_HEIGHT,
+  numberRow: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    marginTop: spacing.xxs,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
   },
-  link: { flexShrink: 0, marginLeft: spacing.xs },
+  number: { lineHeight: typography.button.lineHeight },
 });

@@ -6,10 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDialer } from '@/src/context/CallNumbersContext';
-import { formatPhoneNumber, isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
+import { isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { createThemedStyles } from '@/src/hooks/usePalette';
 import { spacing } from '@/src/ui/tokens';
+
+import { PhoneNumberText } from './PhoneNumberText';
 
 export function DialFailurePanel(): ReactElement | null {
   const styles = useStyles();
@@ -32,9 +34,11 @@ export function DialFailurePanel(): ReactElement | null {
         </View>
         <IconButton icon="close" accessibilityLabel="Hide number" onPress={dismissFailure} />
       </View>
-      <AppText selectable variant={isShortCode(failedTarget.number) ? 'display' : 'title'}>
-        {formatPhoneNumber(failedTarget.number)}
-      </AppText>
+      <PhoneNumberText
+        phoneNumber={failedTarget.number}
+        selectable
+        variant={isShortCode(failedTarget.number) ? 'display' : 'title'}
+      />
     </CardContainer>
   );
 }

@@ -14,14 +14,16 @@ import {
   getLocalTarget,
 } from '@/src/emergencyNumbers/callTargets';
 import { describeHotline, describeLocalNumber } from '@/src/emergencyNumbers/describeCallNumbers';
-import { formatPhoneNumber, isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
+import { isShortCode } from '@/src/emergencyNumbers/formatPhoneNumber';
 import { createThemedStyles, usePalette } from '@/src/hooks/usePalette';
 import { iconSize, radius, spacing, type TextVariant } from '@/src/ui/tokens';
 
 import { CallPressTarget } from './CallPressTarget';
+import { PhoneNumberText } from './PhoneNumberText';
 
-// These buttons do not scroll, so a short window or large text gets the dense layout.
+// These buttons do not scroll, so a small window or large text gets the dense layout.
 const MAX_FONT_SCALE = 1.25;
+const MIN_SPACIOUS_WIDTH = 360;
 const MIN_SPACIOUS_HEIGHT = 740;
 
 export function FullCallButtons(): ReactElement {
@@ -66,8 +68,10 @@ function FullCallButton({
 }): ReactElement {
   const styles = useStyles();
   const { fill } = usePalette()[target.kind];
-  const { height, fontScale } = useWindowDimensions();
-  const isDense = height / Math.min(fontScale, MAX_FONT_SCALE) < MIN_SPACIOUS_HEIGHT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const isDense =
+    width < MIN_SPACIOUS_WIDTH * textScale || height < MIN_SPACIOUS_HEIGHT * textScale;
   const textProps = { color: 'onFill', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   return (
     <CallPressTarget
@@ -89,9 +93,11 @@ function FullCallButton({
         <AppText variant={isDense ? 'label' : 'bodyStrong'} {...textProps}>
           {target.label}
         </AppText>
-        <AppText variant={selectNumberVariant(target.number, isDense)} {...textProps}>
-          {formatPhoneNumber(target.number)}
-        </AppText>
+        <PhoneNumberText
+          phoneNumber={target.number}
+          variant={selectNumberVariant(target.number, isDense)}
+          {...textProps}
+        />
         {caption && (
           <AppText variant={isDense ? 'small' : 'caption'} {...textProps}>
             {caption}

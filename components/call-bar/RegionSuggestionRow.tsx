@@ -23,7 +23,7 @@ const MAX_FONT_SCALE = 1.2;
 export function RegionSuggestionRow({ isFullSize }: { isFullSize: boolean }): ReactElement | null {
   const { callNumbers, fixArea } = useCallNumbers();
   const suggestion = suggestRegion(callNumbers, fixArea, useNow().epochMs);
-  // Many dive sites are near a border, so away from Home the neighbour is under "Other numbers".
+  // Many dive sites are near a border, so away from Home a link in OriginLine offers the neighbour.
   if (!suggestion || (!isFullSize && suggestion.reason === 'nearBorder')) return null;
   return <SuggestionControls {...suggestion} />;
 }
@@ -69,6 +69,7 @@ function SuggestionControls({ reason, region }: RegionSuggestion): ReactElement 
 
 const useStyles = createThemedStyles(({ warning }) => ({
   row: {
+    marginBottom: spacing.xs,
     flexDirection: 'row',
     borderRadius: radius.icon,
     borderWidth: 1,

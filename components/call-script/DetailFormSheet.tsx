@@ -1,6 +1,6 @@
 // The editor of a script value that is typed.
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { ChipRow, ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -14,12 +14,15 @@ interface DetailFormSheetProps {
   form: DetailForm;
   onSave: (changes: IncidentChanges) => void;
   onClose: () => void;
+  /** Another way to supply the value, offered until the user starts typing. */
+  alternative?: ReactNode;
 }
 
 export function DetailFormSheet({
   form: { title, inputs, schema },
   onSave,
   onClose,
+  alternative,
 }: DetailFormSheetProps): ReactElement {
   const { control, formState, handleSubmit } = useForm<DetailTexts, unknown, IncidentChanges>({
     defaultValues: Object.fromEntries(inputs.map(({ name, value }) => [name, String(value ?? '')])),
@@ -69,6 +72,7 @@ export function DetailFormSheet({
           )}
         />
       ))}
+      {!formState.isDirty && alternative}
     </EditorSheet>
   );
 }

@@ -1,6 +1,8 @@
 // Opens the editor of one script value, and saves the result on the incident.
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { createDetailForm } from '@/src/callScript/detailForms';
 import {
   changeDetails,
@@ -22,6 +24,7 @@ export function DetailSheet({
   field: ScriptField;
   onClose: () => void;
 }): ReactElement {
+  const navigation = useNavigation();
   const { incident, saveChanges } = useScriptIncident();
   const depthUnit = useDepthUnit();
   const { onsetAtMs, lastDive } = incident.details;
@@ -29,6 +32,11 @@ export function DetailSheet({
   function saveAndClose(changes: IncidentChanges): void {
     saveChanges(changes);
     onClose();
+  }
+
+  function attachDives(): void {
+    onClose();
+    navigation.navigate('IncidentDives', { incidentId: incident.id });
   }
 
   switch (field) {
@@ -56,6 +64,16 @@ export function DetailSheet({
       return (
         <DetailFormSheet
           form={createDetailForm(field, incident, depthUnit)}
+          alternative={
+            field === 'diveProfile' && (
+              <ActionButton
+                label="Attach their dives"
+                icon="analytics"
+                appearance="tint"
+                onPress={attachDives}
+              />
+            )
+          }
           onSave={saveAndClose}
           onClose={onClose}
         />

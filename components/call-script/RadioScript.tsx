@@ -1,18 +1,14 @@
 // The Radio tab: the MAYDAY and PAN-PAN calls on the distress channel.
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { CardContainer } from '@/components/ui/CardContainer';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { buildRadioScript, type RadioCall } from '@/src/callScript/buildRadioScript';
 import { RADIO_CALLS } from '@/src/callScript/callGuidance';
 import type { ScriptField, ScriptInput } from '@/src/callScript/scriptLine';
 import { DISTRESS_CHANNEL } from '@/src/emergencyNumbers/regions';
-import { spacing } from '@/src/ui/tokens';
 
 import { GuidanceCard } from './GuidanceCard';
 import { ScriptCard } from './ScriptCard';
@@ -28,29 +24,26 @@ export function RadioScript({ input, onEdit }: RadioScriptProps): ReactElement {
   const planChannel = input.incident.plan?.radioChannel;
   return (
     <>
-      <CardContainer style={styles.callCard}>
-        <View style={styles.channelRow}>
-          <IconTile icon={Number(DISTRESS_CHANNEL)} tone="emergency" />
-          <View style={styles.labels}>
-            <AppText variant="bodyStrong">VHF channel {DISTRESS_CHANNEL}</AppText>
-            <AppText variant="caption">{instruction}</AppText>
-          </View>
-        </View>
-        <ButtonRow>
-          {(['mayday', 'panPan'] as const).map((call) => (
-            <ChoiceChip
-              key={call}
-              role="radio"
-              label={RADIO_CALLS[call].label}
-              isSelected={call === selectedCall}
-              onPress={() => setSelectedCall(call)}
-            />
-          ))}
-        </ButtonRow>
-        <AppText variant="caption" color="secondaryText">
-          {purpose}
-        </AppText>
-      </CardContainer>
+      <ButtonRow>
+        {(['mayday', 'panPan'] as const).map((call) => (
+          <ChoiceChip
+            key={call}
+            role="radio"
+            label={RADIO_CALLS[call].label}
+            isSelected={call === selectedCall}
+            onPress={() => setSelectedCall(call)}
+          />
+        ))}
+      </ButtonRow>
+      <AppText variant="caption" color="secondaryText" isCentered>
+        {purpose}
+      </AppText>
+      <Notice
+        tone={selectedCall === 'mayday' ? 'emergency' : 'warning'}
+        icon="radio"
+        title={`VHF channel ${DISTRESS_CHANNEL}`}
+        message={instruction}
+      />
       <ScriptCard paragraphs={buildRadioScript(input, selectedCall)} onEdit={onEdit} />
       <GuidanceCard title="After you say Over" guidance={guidance} />
       {planChannel && planChannel !== DISTRESS_CHANNEL && (
@@ -63,9 +56,3 @@ export function RadioScript({ input, onEdit }: RadioScriptProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  callCard: { gap: spacing.sm, padding: spacing.md },
-  channelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1 },
-});

@@ -96,14 +96,13 @@ function SentenceWithGap({ line, prompt }: { line: ScriptLine; prompt: string })
   const styles = useStyles();
   return (
     <View style={styles.gapRow}>
-      {line.before ? <SentenceText line={{ before: line.before }} /> : null}
+      <SentenceText line={{ before: line.before }} />
       <View style={styles.prompt}>
         <Icon name="add" color="warning" />
         <AppText variant="bodyStrong" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {prompt}
         </AppText>
       </View>
-      {line.after ? <SentenceText line={{ before: line.after.trim() }} /> : null}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 // The VHF distress and urgency calls, in the format of docs/evidence/calls.md.
 import type { Vessel } from '@/src/incident/casualtyDetails';
 import type { Incident } from '@/src/incident/incident';
+import { formatCount } from '@/src/text/formatCount';
 
 import { buildSymptomLines } from './casualtyLines';
 import { buildCprLines } from './firstAidLines';
@@ -35,12 +36,9 @@ function buildOpeningLines(call: RadioCall, { name, callSign, mmsi }: Vessel): S
 }
 
 function buildPeopleLine(count: number | undefined): ScriptLine {
-  return {
-    before: '',
-    value: count === undefined ? null : String(count),
-    after: count === 1 ? ' person on board.' : ' people on board.',
-    field: 'peopleOnBoard',
-  };
+  const field = 'peopleOnBoard';
+  if (count === undefined) return { before: 'People on board:', value: null, field };
+  return { before: '', value: formatCount(count, 'person', 'people'), after: ' on board.', field };
 }
 
 /** Paragraphs of sentences. */

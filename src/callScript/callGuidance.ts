@@ -33,9 +33,9 @@ export const HOTLINE_GUIDANCE: CallGuidance = {
 export const RADIO_CALLS: Record<RadioCall, RadioCallText> = {
   mayday: {
     label: 'MAYDAY',
-    purpose: 'Life is in danger, or you suspect decompression illness.',
+    purpose: 'For danger to life, or suspected decompression illness',
     instruction:
-      'Has the radio a distress (DSC) button? Use it first, and wait up to 15 seconds. Then hold the talk button and speak slowly.',
+      'Use the distress (DSC) button if there is one, and wait up to 15 seconds. Then hold the talk button and speak slowly.',
     guidance: {
       texts: ['Let go of the talk button and listen.', 'If nobody answers, repeat the call.'],
       factKeys: ['vhf-mayday.2', 'vhf-mayday.3', 'vhf-mayday.4', 'vhf-mayday.13', 'vhf-mayday.14'],
@@ -44,7 +44,7 @@ export const RADIO_CALLS: Record<RadioCall, RadioCallText> = {
   },
   panPan: {
     label: 'PAN-PAN',
-    purpose: 'The person is stable, and you need medical advice.',
+    purpose: 'For a stable person who needs medical advice',
     instruction: 'Hold the talk button and speak slowly.',
     guidance: {
       texts: [

@@ -1,5 +1,5 @@
 // The sentences that report what the incident's timeline says has been done and found.
-import { filterEvents, type Incident } from '@/src/incident/incident';
+import { filterEvents, type Incident, listNeuroResults } from '@/src/incident/incident';
 import { calculateOxygenDurationMs, listOxygenPeriods } from '@/src/incident/oxygenPeriods';
 import { isExamined, listAbnormalFindings } from '@/src/neuroExam/neuroResults';
 import { formatCount } from '@/src/text/formatCount';
@@ -41,9 +41,10 @@ export function buildTreatmentLines(incident: Incident, now: Timestamp): ScriptL
 }
 
 export function buildNeuroLines(incident: Incident, now: Timestamp): ScriptLine[] {
-  const results = incident.events.flatMap(({ neuroResult, at }) =>
-    neuroResult ? [{ ...neuroResult, time: formatTimeOfDay(at.epochMs, now) }] : [],
-  );
+  const results = listNeuroResults(incident).map((result) => ({
+    ...result,
+    time: formatTimeOfDay(result.at.epochMs, now),
+  }));
   const findings = listAbnormalFindings(results);
   if (findings.length > 0) {
     return findings.map(({ title, abnormal, laterNormal }) => ({

@@ -8,7 +8,7 @@ export function describeOrigin(
 ): string {
   const origins = {
     override: 'chosen by you',
-    plan: `plan ${planName}`,
+    plan: `plan: ${planName}`,
     location: fixAge ? `location ${fixAge}` : 'from your location',
     fallback: 'Region unknown',
   };

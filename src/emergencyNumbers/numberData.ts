@@ -25,6 +25,7 @@ interface NumberData {
   /** ISO date. */
   compiledOn: string;
   hotlines: HotlineRow[];
+  excludedHotlineNumbers: { number: string }[];
   regions: RegionRow[];
   sources: { id: string; citation: string; url: string | null }[];
 }

@@ -73,3 +73,8 @@ export function listRegions(): Region[] {
 export function findRegion(regionCode: string): Region | undefined {
   return getRegionsByCode().get(regionCode);
 }
+
+/** Whether this is a retired or conflicting hotline number that still circulates. */
+export function isExcludedHotline(phoneNumber: string): boolean {
+  return loadNumberData().excludedHotlineNumbers.some(({ number }) => number === phoneNumber);
+}

@@ -55,7 +55,7 @@ export function useLocationProblem(): LocationProblem | null {
   }
   if (hasTimedOut) {
     return {
-      title: 'No GPS position yet',
+      title: fix ? 'No new GPS position' : 'No GPS position yet',
       message: 'Still searching. Move under open sky, or type where you are.',
       isAccessMissing: false,
       action: { label: 'Try again', onPress: requestLocation },

@@ -1,12 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  enterText,
-  openRoute,
-  pressControl,
-  renderApp,
-} from '@/__tests__/support/renderApp';
+import { enterText, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
+import { seedPlan } from '@/__tests__/support/seedPlan';
 import { App } from '@/app/App';
 import { createStandInServices } from '@/dev/createStandInServices';
 
@@ -140,6 +135,59 @@ describe('region', () => {
     await pressControl(/^Other numbers/);
 
     expect(getButton('Call sea rescue, 191')).toBeOnTheScreen();
+  });
+});
+
+describe('active plan', () => {
+  async function launchWithPlan() {
+    const app = await renderApp();
+    await seedPlan(app, {
+      isActive: true,
+      name: 'Day boat',
+      siteOrVessel: 'Sea Hawk',
+      regionCode: 'EG',
+      localNumber: '5550123',
+      radioChannel: '72',
+    });
+    return app;
+  }
+
+  it('puts its own number in the bar', async () => {
+    await launchWithPlan();
+
+    expect(getButton('Call local emergency, 555 0123')).toBeOnTheScreen();
+  });
+
+  it('is named in the compact bar', async () => {
+    await launchWithPlan();
+
+    await pressControl('Location');
+
+    expect(screen.getByText('Egypt · plan: Day boat')).toBeOnTheScreen();
+  });
+
+  it('leaves the bundled number one tap away', async () => {
+    const { services } = await launchWithPlan();
+
+    await pressControl('Egypt emergency');
+
+    expect(services.dialer.dialedNumbers).toEqual(['123']);
+  });
+
+  it('names its vessel in the radio call', async () => {
+    await launchWithPlan();
+
+    await pressControl('No signal? Use the radio');
+
+    expect(screen.getByText('This is Sea Hawk, Sea Hawk, Sea Hawk.')).toBeOnTheScreen();
+  });
+
+  it('does not replace channel 16 with its working channel', async () => {
+    await launchWithPlan();
+
+    await pressControl('No signal? Use the radio');
+
+    expect(screen.getByText('VHF channel 16')).toBeOnTheScreen();
   });
 });
 

@@ -5,6 +5,7 @@ import {
   FALLBACK_LOCAL_NUMBER,
   findRegion,
   getHotline,
+  isExcludedHotline,
   listRegions,
 } from '@/src/emergencyNumbers/regions';
 
@@ -26,6 +27,10 @@ describe('regions', () => {
   it('never offers an excluded hotline number', () => {
     const excludedNumbers = numberData.excludedHotlineNumbers.map(({ number }) => number);
     expect(offeredNumbers.filter((number) => excludedNumbers.includes(number))).toEqual([]);
+  });
+
+  it('recognises the conflicting DAN Europe number', () => {
+    expect(isExcludedHotline('+390642118685')).toBe(true);
   });
 
   it('gives every region a primary hotline that a roaming phone can dial', () => {
