@@ -1,6 +1,7 @@
 // The first screen. The root layout draws its title and the two large call buttons above it.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { IncidentActions } from '@/components/home/IncidentActions';
 import { NotRespondingButton } from '@/components/home/NotRespondingButton';
@@ -15,16 +16,21 @@ import { useIncidentStore } from '@/src/context/IncidentContext';
 import { useStore } from '@/src/hooks/useStore';
 import { DISCLAIMER } from '@/src/text/disclaimer';
 
+const LARGE_FONT_SCALE = 1.3;
+
 export function HomeScreen(): ReactElement {
   const { navigate } = useNavigation();
   const hasClosedIncident = useStore(useIncidentStore().incidents, (incidents) =>
     incidents.some(({ closedAt }) => closedAt !== null),
   );
+  // With large text the region panel would push "Not responding?" off the screen.
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 
   return (
     <ScreenLayout>
-      <RegionPanel />
+      {!isTextLarge && <RegionPanel />}
       <NotRespondingButton />
+      {isTextLarge && <RegionPanel />}
       <IdleIncidentNotice />
       <IncidentActions />
       <TileGrid columnCount={3}>

@@ -37,6 +37,7 @@ export function DialFailurePanel(): ReactElement | null {
       <PhoneNumberText
         phoneNumber={failedTarget.number}
         selectable
+        maxFontSizeMultiplier={1.1}
         variant={isShortCode(failedTarget.number) ? 'display' : 'title'}
       />
     </CardContainer>

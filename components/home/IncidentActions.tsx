@@ -21,13 +21,11 @@ export function IncidentActions(): ReactElement {
       <ActionButton
         label={`Open incident · ${formatDuration(now.epochMs - incident.startedAt.epochMs)}`}
         accessibilityLabel="Open incident"
-        icon="stopwatch-outline"
         onPress={() => navigation.navigate('Incident')}
       />
       <ActionButton
         label="New"
         accessibilityLabel="Start incident"
-        icon="add"
         appearance="outline"
         onPress={startIncident}
       />

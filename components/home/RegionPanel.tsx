@@ -1,7 +1,7 @@
 // The part of Home under the call buttons: further numbers, their origin, and the radio.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -14,7 +14,10 @@ import { spacing } from '@/src/ui/tokens';
 
 import { NumberChip } from './NumberChip';
 
+const MIN_WIDTH_FOR_RADIO_ICON = 360;
+
 export function RegionPanel(): ReactElement {
+  const { width } = useWindowDimensions();
   const navigation = useNavigation();
   const prominentTargets = useCallNumbers().otherTargets.filter(({ isProminent }) => isProminent);
   return (
@@ -29,7 +32,7 @@ export function RegionPanel(): ReactElement {
       <RegionControls />
       <View style={styles.linkRow}>
         <TextLink
-          icon="radio-outline"
+          icon={width >= MIN_WIDTH_FOR_RADIO_ICON ? 'radio-outline' : undefined}
           label="No signal? Use the radio"
           onPress={() => navigation.navigate('CallScript', { channel: 'radio' })}
         />
@@ -44,32 +47,41 @@ function RegionControls(): ReactElement {
   const { source } = useCallNumbers().callNumbers;
   const origin = useNumberOrigin();
   const problem = useLocationProblem();
+  const openPicker = (): void => navigation.navigate('RegionPicker');
+  const isRegionKnown = source !== 'fallback';
   const followsPosition = source === 'location' || source === 'fallback';
-  const locationAction = followsPosition && problem?.isAccessMissing ? problem.action : undefined;
-  const isSearching = source === 'fallback' && problem && !problem.isAccessMissing;
 
-  const originLine = (
-    <View style={styles.origin}>
-      <Icon name="location" size="small" color="secondaryText" />
-      <AppText variant="caption" color="secondaryText">
-        {isSearching ? problem.title : origin}
-      </AppText>
-    </View>
+  if (followsPosition && problem?.isAccessMissing && problem.action) {
+    return (
+      <>
+        {isRegionKnown && <OriginRow text={origin} />}
+        <View style={styles.linkRow}>
+          <TextLink icon="navigate" {...problem.action} />
+          <TextLink label="Choose region" onPress={openPicker} />
+        </View>
+      </>
+    );
+  }
+  return isRegionKnown ? (
+    <OriginRow text={origin}>
+      <TextLink label="Change" accessibilityLabel="Change region" onPress={openPicker} />
+    </OriginRow>
+  ) : (
+    <OriginRow text={problem?.title ?? origin}>
+      <TextLink label="Choose region" onPress={openPicker} />
+    </OriginRow>
   );
+}
+
+function OriginRow({ text, children }: PropsWithChildren<{ text: string }>): ReactElement {
   return (
-    <>
-      {locationAction && source === 'location' && originLine}
-      <View style={styles.linkRow}>
-        {locationAction ? <TextLink icon="navigate" {...locationAction} /> : originLine}
-        <TextLink
-          label={source === 'fallback' || locationAction ? 'Choose region' : 'Change'}
-          accessibilityLabel={
-            source === 'fallback' || locationAction ? 'Choose region' : 'Change region'
-          }
-          onPress={() => navigation.navigate('RegionPicker')}
-        />
-      </View>
-    </>
+    <View style={styles.originRow}>
+      <Icon name="location" size="small" color="secondaryText" />
+      <AppText variant="caption" color="secondaryText" style={styles.originText}>
+        {text}
+      </AppText>
+      <View style={styles.originLink}>{children}</View>
+    </View>
   );
 }
 
@@ -79,8 +91,13 @@ const styles = StyleSheet.create({
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
   },
-  origin: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  originRow: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  originText: { flex: 1 },
+  originLink: { maxWidth: '45%' },
 });

@@ -8,7 +8,7 @@ import { typography } from '@/src/ui/tokens';
 
 const DIAL_SIZE = 88;
 const TICK_ANGLES_DEG = [45, 90, 135, 180, 225, 270, 315];
-const MIN_WIDTH_FOR_DIAL = 320;
+const MIN_WIDTH_FOR_DIAL = 360;
 
 export function BearingDial({ bearingDeg }: { bearingDeg: number }): ReactElement | null {
   const { primary, secondaryText, surface } = usePalette();

@@ -1,6 +1,6 @@
 // The cards of the location readout. Large-text mode keeps only what is read out first.
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -15,7 +15,7 @@ import {
   isApproximate,
   type PositionFix,
 } from '@/src/location/positionFix';
-import { spacing } from '@/src/ui/tokens';
+import { spacing, typography } from '@/src/ui/tokens';
 
 import { BearingDial } from './BearingDial';
 
@@ -23,6 +23,10 @@ interface ReadoutProps {
   fix: PositionFix;
   isLarge: boolean;
 }
+
+// The width of "179° 59.999′ W" in font sizes, and of the margins on both sides of it in points.
+const COORDINATE_WIDTH_EM = 7.8;
+const HORIZONTAL_MARGIN = 4 * spacing.lg;
 
 export function PositionReadout({ fix, isLarge }: ReadoutProps): ReactElement {
   const { headline, isNearTown, town, settlement } = useMemo(() => describePosition(fix), [fix]);
@@ -74,11 +78,22 @@ export function TypedLocationCard({
 
 function CoordinatesCard({ fix, isLarge }: ReadoutProps): ReactElement {
   const age = formatFixAge(fix, useNow().epochMs);
+  const { width, fontScale } = useWindowDimensions();
+  // A hemisphere letter that wraps onto its own line is easily left out when reading aloud.
+  const fontSize = Math.min(
+    typography[isLarge ? 'display' : 'title'].fontSize * fontScale,
+    (width - HORIZONTAL_MARGIN) / COORDINATE_WIDTH_EM,
+  );
   return (
     <ReadoutCard title={age ? 'Last known position' : 'Position'}>
       <View>
         {formatDegreesAndMinutes(fix).map((coordinate) => (
-          <AppText key={coordinate} variant={isLarge ? 'display' : 'title'}>
+          <AppText
+            key={coordinate}
+            variant="title"
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * 1.25 }}
+          >
             {coordinate}
           </AppText>
         ))}
