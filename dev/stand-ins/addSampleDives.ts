@@ -1,12 +1,13 @@
 // Wraps a SQLite driver so that a scenario can fill the dive log when the app launches.
+import { subDays } from 'date-fns/subDays';
+
+import { createSampleTrip } from '@/dev/fixtures/dives/sampleDives';
 import { createScenario, listScenarios, type Scenario } from '@/dev/scenario';
-import { convertDateToWallClock, getWallClockDate } from '@/src/dives/wallClock';
+import type { Dive } from '@/src/dives/dive';
 import type { DatabaseDriver } from '@/src/services/DatabaseDriver';
 import { insertDives } from '@/src/storage/diveRepository';
 import { openConnection } from '@/src/storage/openConnection';
 import { runTransaction } from '@/src/storage/runTransaction';
-
-import { createSampleTrip } from './createSampleTrip';
 
 export function addSampleDives(
   driver: DatabaseDriver,
@@ -21,11 +22,17 @@ export function addSampleDives(
       const connection = await openConnection(driver, (failure) => {
         throw new Error(`Cannot add sample dives: openFailure=${failure}`);
       });
-      const dives = createSampleTrip(getWallClockDate(convertDateToWallClock(new Date())));
+      const dives = createSampleLog(new Date());
       await runTransaction(connection, () =>
         insertDives(connection, dives, { incidentId: null, createUuid }),
       );
       return connection;
     },
   };
+}
+
+/** The sample trip, and an earlier day whose first dive has no analysis. */
+function createSampleLog(now: Date): Dive[] {
+  const [firstDive, secondDive] = createSampleTrip(subDays(now, 14));
+  return [{ ...firstDive, mode: 'gauge' }, secondDive, ...createSampleTrip(now)];
 }

@@ -1,0 +1,141 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  captureScreen,
+  changeScenario,
+  enterText,
+  openPreview,
+  openTab,
+  pressControl,
+} from '@/e2e/support/preview';
+
+const SAMPLE_DIVES = { 'sample-dives': 'added-at-launch' };
+
+test.beforeEach(({ page }) => page.clock.setSystemTime('2027-01-09T14:32:00+02:00'));
+
+async function pickTime(page, fieldName, text) {
+  await pressControl(page, fieldName);
+  await enterText(page, 'Picker value', text);
+  await pressControl(page, 'Confirm picker');
+}
+
+async function fillDiveForm(page, { start, depth, minutes }) {
+  await pickTime(page, /^Start, /, start);
+  await enterText(page, 'Maximum depth', depth);
+  await enterText(page, 'Dive time', minutes);
+}
+
+async function openDiveForm(page) {
+  await pressControl(page, 'Add dives');
+  await pressControl(page, /^Enter by hand/);
+}
+
+async function scrollToText(page, text) {
+  await page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .evaluate((element) => {
+      element.style.scrollMarginTop = '24px';
+      element.scrollIntoView();
+    });
+}
+
+test('recorded dives', async ({ page }) => {
+  await openPreview(page, SAMPLE_DIVES);
+  await openTab(page, 'Dives');
+  await page.getByText('10 dives').waitFor();
+  await captureScreen(page, 'dives-days');
+
+  await pressControl(page, /^Sat 9 Jan 2027/);
+  await page.getByText('This day', { exact: true }).waitFor();
+  await captureScreen(page, 'dives-day');
+  await scrollToText(page, 'This day');
+  await captureScreen(page, 'dives-day-settings');
+  await pressControl(page, /^Gradient factors/);
+  await enterText(page, 'GF low', '90');
+  await pressControl(page, 'Save day');
+  await captureScreen(page, 'dives-day-editor-invalid');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Discard');
+  await pressControl(page, 'Delete day');
+  await captureScreen(page, 'dives-day-delete');
+  await pressControl(page, 'Cancel');
+
+  await pressControl(page, /^Dive 2, /);
+  await page.getByRole('slider').click();
+  await expect(page.getByText(/^\d+:\d\d · .* · ceiling/)).toBeVisible();
+  await captureScreen(page, 'dives-dive');
+  await scrollToText(page, 'Tissues at surfacing');
+  await captureScreen(page, 'dives-dive-tissues');
+  await scrollToText(page, 'DCS in similar dives');
+  await captureScreen(page, 'dives-dive-dcs');
+  await pressControl(page, 'About this figure');
+  await captureScreen(page, 'dives-dcs-about');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Edit dive');
+  await page.getByLabel('Save dive').waitFor();
+  await captureScreen(page, 'dives-edit-recorded');
+  for (let depth = 0; depth < 3; depth++) await pressControl(page, 'Back');
+
+  await pressControl(page, /^Thu 7 Jan 2027/);
+  await pressControl(page, /^Dive 1, /);
+  await page.getByRole('slider').waitFor();
+  await captureScreen(page, 'dives-trimix');
+  await scrollToText(page, 'Tissues at surfacing');
+  await captureScreen(page, 'dives-trimix-tissues');
+  for (let depth = 0; depth < 2; depth++) await pressControl(page, 'Back');
+
+  await pressControl(page, /^Wed 23 Dec 2026/);
+  await pressControl(page, /^Dive 1, /);
+  await page.getByRole('slider').waitFor();
+  await captureScreen(page, 'dives-gauge');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Dive 2, /);
+  await page.getByRole('slider').waitFor();
+  await captureScreen(page, 'dives-loading-incomplete');
+});
+
+test('manual entry and failures', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Dives');
+  await page.getByText('No dives yet').waitFor();
+  await captureScreen(page, 'dives-empty');
+  await pressControl(page, 'Add dives');
+  await captureScreen(page, 'dives-add');
+  await pressControl(page, /^Enter by hand/);
+  await captureScreen(page, 'dives-form');
+  await pressControl(page, 'Trimix', 'radio');
+  await pressControl(page, 'Save dive');
+  await captureScreen(page, 'dives-form-invalid');
+
+  await pressControl(page, 'Air', 'radio');
+  await fillDiveForm(page, { start: '2027-01-09 09:00', depth: '90', minutes: '20' });
+  await changeScenario(page, 'storage', 'full');
+  await pressControl(page, 'Save dive');
+  await page.getByText('Not saved', { exact: true }).waitFor();
+  await captureScreen(page, 'dives-form-storage-full');
+  await changeScenario(page, 'storage', 'works');
+  await pressControl(page, 'Save dive');
+  await page.getByRole('slider').waitFor();
+  await captureScreen(page, 'dives-beyond-limit');
+  await scrollToText(page, 'Tissues at surfacing');
+  await captureScreen(page, 'dives-beyond-limit-tissues');
+
+  await pressControl(page, 'Back');
+  await openDiveForm(page);
+  await fillDiveForm(page, { start: '2027-01-02 09:00', depth: '30', minutes: '20' });
+  await pressControl(page, 'Save dive');
+  await page.getByRole('slider').waitFor();
+  await captureScreen(page, 'dives-above-ceiling');
+
+  await changeScenario(page, 'storage', 'reads-fail');
+  await pressControl(page, 'Back');
+  await page.getByText('Dives could not be read').waitFor();
+  await captureScreen(page, 'dives-error');
+});
+
+test('loading', async ({ page }) => {
+  await openPreview(page, { storage: 'never-opens' });
+  await openTab(page, 'Dives');
+  await captureScreen(page, 'dives-loading');
+});
