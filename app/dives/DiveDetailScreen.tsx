@@ -1,5 +1,5 @@
 // One dive: its profile and ceiling, the compartments at surfacing and the DCS figure.
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { CarryOverNotice } from '@/components/dives/CarryOverNotice';
@@ -37,6 +37,9 @@ export function DiveDetailScreen({ navigation, route }: ScreenProps<'DiveDetail'
       return day && loadDayAnalysis(database, day);
     }, [database, diveId]),
   );
+  // From iOS 26 a back swipe can start anywhere, which would take drags away from the charts.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   const analysis = load.status === 'ready' ? load.data : null;
   const analyzedDive = analysis?.analyzedDives.find(({ dive }) => dive.id === diveId);
   if (!analysis || !analyzedDive) return <PendingDivesScreen title="Dive" load={load} />;

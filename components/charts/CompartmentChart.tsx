@@ -1,7 +1,7 @@
 // Sixteen bars of inert gas at surfacing, against surface pressure, the chosen GF and the limit.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 
 import {
   type CompartmentBar,
@@ -25,7 +25,7 @@ interface CompartmentChartProps {
 }
 
 const PLOT_HEIGHT = 150;
-const AXIS_HEIGHT = 22;
+const AXIS_HEIGHT = 27;
 const LABEL_COLUMN_WIDTH = 52;
 const LABEL_HEIGHT = 13;
 const BAR_GAP = 3;
@@ -55,12 +55,9 @@ export function CompartmentChart({
   return (
     <ScrubArea gestureTestId="compartment-scrub" onScrub={selectColumn} onLayout={onLayout}>
       <Svg width={width} height={PLOT_HEIGHT + AXIS_HEIGHT}>
-        <Rect
-          x={selectedIndex * columnWidth}
-          width={columnWidth}
-          height={PLOT_HEIGHT + 2}
-          rx={4}
-          fill={palette.track}
+        <Path
+          d={`M${(selectedIndex + 0.5) * columnWidth},${PLOT_HEIGHT + 2} l5,7 h-10 z`}
+          fill={palette.text}
         />
         {bars.map((bar, index) => (
           <Bar

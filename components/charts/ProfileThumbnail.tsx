@@ -11,17 +11,22 @@ interface ProfileThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
+// The margin keeps the stroke inside the view.
+const VIEW_BOX = `-4 0 ${THUMBNAIL_SIZE + 8} ${THUMBNAIL_SIZE + 6}`;
+
 export function ProfileThumbnail({ path, style }: ProfileThumbnailProps): ReactElement {
   const { chart } = usePalette();
   return (
     <View aria-hidden style={style}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
-        preserveAspectRatio="none"
-      >
-        <Path d={path} fill={chart.nitrogen} />
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="none">
+        <Path
+          d={path}
+          fill={chart.profileArea}
+          stroke={chart.profileLine}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+          vectorEffect="non-scaling-stroke"
+        />
       </Svg>
     </View>
   );

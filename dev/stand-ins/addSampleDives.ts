@@ -31,8 +31,14 @@ export function addSampleDives(
   };
 }
 
-/** The sample trip, and an earlier day whose first dive has no analysis. */
+/** The trimix dive and a gauge dive are moved earlier, so that the trip's dives get a DCS figure. */
 function createSampleLog(now: Date): Dive[] {
+  const hasHelium = ({ gas }: Dive): boolean => gas.some(({ he }) => he > 0);
   const [firstDive, secondDive] = createSampleTrip(subDays(now, 14));
-  return [{ ...firstDive, mode: 'gauge' }, secondDive, ...createSampleTrip(now)];
+  return [
+    { ...firstDive, mode: 'gauge' },
+    secondDive,
+    ...createSampleTrip(subDays(now, 7)).filter(hasHelium),
+    ...createSampleTrip(now).filter((dive) => !hasHelium(dive)),
+  ];
 }

@@ -7,7 +7,7 @@ import {
   openPreview,
   openTab,
   pressControl,
-} from '@/e2e/support/preview';
+} from '../support/preview';
 
 const SAMPLE_DIVES = { 'sample-dives': 'added-at-launch' };
 
@@ -77,7 +77,7 @@ test('recorded dives', async ({ page }) => {
   await captureScreen(page, 'dives-edit-recorded');
   for (let depth = 0; depth < 3; depth++) await pressControl(page, 'Back');
 
-  await pressControl(page, /^Thu 7 Jan 2027/);
+  await pressControl(page, /^Thu 31 Dec 2026/);
   await pressControl(page, /^Dive 1, /);
   await page.getByRole('slider').waitFor();
   await captureScreen(page, 'dives-trimix');

@@ -49,10 +49,9 @@ const gasSchema = z
 
 /** A recorded profile is never edited; its clock and its single open-circuit gas can be wrong. */
 export function listEditableParts(dive: Dive | undefined): { profile: boolean; gas: boolean } {
-  return {
-    profile: !dive || dive.source === 'manual',
-    gas: !dive || (dive.mode === 'open_circuit' && dive.gas.length === 1),
-  };
+  if (!dive) return { profile: true, gas: true };
+  const hasFormGas = dive.gas.length === 1 && (dive.gas[0].o2 >= AIR.o2 || dive.gas[0].he > 0);
+  return { profile: dive.source === 'manual', gas: dive.mode === 'open_circuit' && hasFormGas };
 }
 
 /** `originalDive` is undefined for a new dive. */

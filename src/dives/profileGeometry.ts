@@ -14,7 +14,7 @@ import { downsamplePoints } from './profilePoints';
 
 const MARGIN = { top: 10, right: 10, bottom: 24, left: 44 };
 const BUCKET_WIDTH = 2;
-const DEPTH_TICK_SPACING = 36;
+const DEPTH_TICK_SPACING = 40;
 const MIN_TIME_TICK_SPACING = 56;
 const TIME_LABEL_HALF_WIDTH = 20;
 const CEILING_LABEL_SIZE = { width: 48, height: 17 };
@@ -76,7 +76,7 @@ export function createProfileGeometry(
   const depthScale = unitScale.copy().domain([0, convertToMetres(unitScale.domain()[1], unit)]);
 
   const depthTicks = unitScale
-    .ticks((plot.bottom - plot.top) / DEPTH_TICK_SPACING)
+    .ticks(Math.max(3, (plot.bottom - plot.top) / DEPTH_TICK_SPACING))
     .map((depth) => ({
       position: unitScale(depth),
       label: `${depth} ${DEPTH_UNIT_SYMBOLS[unit]}`,
