@@ -1,10 +1,14 @@
 // Routes of CPR and the neuro exam.
 import type { ScreenLoaders } from '@/app/navigation/routeTypes';
+import type { CprPreset } from '@/src/hooks/useCprControls';
 
 export type CareRouteParams = {
   NotResponding: undefined;
-  Cpr: { age?: 'adult' | 'child' | 'baby'; withOpeningBreaths?: boolean } | undefined;
+  Cpr: CprPreset | undefined;
   NeuroExam: undefined;
 };
 
-export const careRoutes: Partial<ScreenLoaders<CareRouteParams>> = {};
+export const careRoutes: Partial<ScreenLoaders<CareRouteParams>> = {
+  NotResponding: () => require('./NotRespondingScreen').NotRespondingScreen,
+  Cpr: () => require('./CprScreen').CprScreen,
+};

@@ -1,5 +1,41 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+// Provides the CPR prompter above the navigator, so that a session outlives its screen.
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
 
-export function CprSessionProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+import { CprPrompter, type CprSession } from '@/src/cpr/CprPrompter';
+import type { CprPhase } from '@/src/cpr/timeline';
+import { useStore } from '@/src/hooks/useStore';
+
+import { useIncidentStore } from './IncidentContext';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+const CprSessionContext = createContext<CprPrompter | null>(null);
+
+export function CprSessionProvider({ children }: PropsWithChildren): ReactElement {
+  const services = useServices();
+  const incidentStore = useIncidentStore();
+  const [prompter] = useState(
+    () => new CprPrompter(services, (event) => incidentStore.logEvent(event)),
+  );
+  useEffect(() => () => prompter.discardSession(), [prompter]);
+  return <CprSessionContext value={prompter}>{children}</CprSessionContext>;
+}
+
+export function useCprPrompter(): CprPrompter {
+  return useRequiredContext(CprSessionContext);
+}
+
+/** Null while CPR is stopped. Unchanged by a beat. */
+export function useCprSession(): CprSession | null {
+  return useStore(useCprPrompter().session);
+}
+
+export function useCprPhase(): CprPhase | null {
+  return useStore(useCprPrompter().beat, (beat) => beat?.phase ?? null);
 }

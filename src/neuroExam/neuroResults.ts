@@ -1,12 +1,13 @@
 // Wording and interpretation of recorded exam results.
+import type { NeuroResult } from '@/src/incident/incident';
+import type { Timestamp } from '@/src/time/timestamp';
+
 import { getNeuroStepTitle, NEURO_STEPS, type NeuroStep } from './examContent';
 
-export type NeuroOutcome = 'normal' | 'abnormal' | 'not_done';
+export type NeuroOutcome = NeuroResult['result'];
 
-export interface NeuroAnswer {
-  stepKey: string;
-  result: NeuroOutcome;
-  note: string | null;
+export interface StampedNeuroResult extends NeuroResult {
+  at: Timestamp;
 }
 
 /** How the latest examined result of a step compares with its earlier ones. */
@@ -26,7 +27,7 @@ export const NEURO_OUTCOME_LABELS: Record<NeuroOutcome, string> = {
 };
 
 /** Returns a line such as "Strength: abnormal. Left leg". */
-export function formatNeuroResult({ stepKey, result, note }: NeuroAnswer): string {
+export function formatNeuroResult({ stepKey, result, note }: NeuroResult): string {
   const headline = `${getNeuroStepTitle(stepKey)}: ${NEURO_OUTCOME_LABELS[result].toLowerCase()}`;
   return note ? `${headline}. ${note}` : headline;
 }
@@ -39,15 +40,19 @@ export function composeNeuroNote(bodyParts: string[], typedText: string): string
   return [bodyPartList, typedText.trim()].filter(Boolean).join('. ') || null;
 }
 
-export function isAbnormal({ result }: NeuroAnswer): boolean {
+export function isAbnormal({ result }: NeuroResult): boolean {
   return result === 'abnormal';
 }
 
-export function isExamined({ result }: NeuroAnswer): boolean {
+export function isExamined({ result }: NeuroResult): boolean {
   return result !== 'not_done';
 }
 
-function calculateTrend(stepResults: NeuroAnswer[]): NeuroTrend | null {
+export function countExaminedSteps(results: readonly NeuroResult[]): number {
+  return new Set(results.filter(isExamined).map((result) => result.stepKey)).size;
+}
+
+function calculateTrend(stepResults: NeuroResult[]): NeuroTrend | null {
   const [latest, ...earlier] = stepResults.filter(isExamined).reverse();
   if (earlier.length === 0) return null;
   if (isAbnormal(latest)) return isAbnormal(earlier[0]) ? 'still_abnormal' : 'newly_abnormal';
@@ -55,7 +60,7 @@ function calculateTrend(stepResults: NeuroAnswer[]): NeuroTrend | null {
 }
 
 /** Groups `results`, given oldest first, under every step of the exam. */
-export function listStepHistories<Result extends NeuroAnswer>(
+export function listStepHistories<Result extends NeuroResult>(
   results: readonly Result[],
 ): StepHistory<Result>[] {
   return NEURO_STEPS.map((step) => {
@@ -68,7 +73,7 @@ export function listStepHistories<Result extends NeuroAnswer>(
  * Returns, in exam order, the latest abnormal result of each step, from `results` given oldest
  * first. `laterNormal` is the normal result that has followed it, if any. `not_done` clears nothing.
  */
-export function listAbnormalFindings<Result extends NeuroAnswer>(
+export function listAbnormalFindings<Result extends NeuroResult>(
   results: readonly Result[],
 ): { title: string; abnormal: Result; laterNormal: Result | null }[] {
   return listStepHistories(results).flatMap(({ step, results: stepResults }) => {
@@ -78,4 +83,12 @@ export function listAbnormalFindings<Result extends NeuroAnswer>(
     const laterNormal = newestFirst[0] === abnormal ? null : newestFirst[0];
     return [{ title: step.title, abnormal, laterNormal }];
   });
+}
+
+/** Returns the step at which an interrupted exam continues, or null if none is unfinished. */
+export function findResumeStepIndex(results: readonly NeuroResult[]): number | null {
+  const stepKeys = results.map((result) => result.stepKey);
+  const latestRoundKeys = stepKeys.slice(Math.max(0, stepKeys.lastIndexOf(NEURO_STEPS[0].key)));
+  const stepIndex = NEURO_STEPS.findIndex((step) => !latestRoundKeys.includes(step.key));
+  return stepIndex > 0 ? stepIndex : null;
 }

@@ -1,1 +1,5 @@
-export type Haptics = object;
+// The vibration motor.
+export interface Haptics {
+  /** One short, strong pulse. Does nothing on a device with no motor. */
+  emitPulse(): void;
+}

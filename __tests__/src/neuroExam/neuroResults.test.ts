@@ -1,5 +1,7 @@
+import { NEURO_STEPS } from '@/src/neuroExam/examContent';
 import {
   composeNeuroNote,
+  findResumeStepIndex,
   formatNeuroResult,
   listAbnormalFindings,
   listStepHistories,
@@ -75,5 +77,25 @@ describe('formatNeuroResult', () => {
       note: 'Unsafe to stand',
     });
     expect(text).toBe('Balance: not done. Unsafe to stand');
+  });
+});
+
+describe('findResumeStepIndex', () => {
+  const fullRound = NEURO_STEPS.flatMap((step) => createResults(step.key, ['normal']));
+
+  it('returns the first step with no result', () => {
+    expect(findResumeStepIndex(fullRound.slice(0, 3))).toBe(3);
+  });
+
+  it('returns null after a whole exam', () => {
+    expect(findResumeStepIndex(fullRound)).toBeNull();
+  });
+
+  it('returns null after the repeat of one step', () => {
+    expect(findResumeStepIndex([...fullRound, fullRound[6]])).toBeNull();
+  });
+
+  it('continues an interrupted second exam', () => {
+    expect(findResumeStepIndex([...fullRound, ...fullRound.slice(0, 2)])).toBe(2);
   });
 });

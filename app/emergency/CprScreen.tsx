@@ -1,0 +1,113 @@
+// The CPR prompter's screen. The session itself lives in CprSessionProvider.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { BeatCounter } from '@/components/cpr/BeatCounter';
+import { CprReminder } from '@/components/cpr/CprReminder';
+import { CueSources } from '@/components/cpr/CueSources';
+import { AgeControl, ModeControl, RateControl } from '@/components/cpr/OptionControls';
+import { OutputToggles } from '@/components/cpr/OutputToggles';
+import { SessionActions } from '@/components/cpr/SessionActions';
+import { CycleMetric, ElapsedMetric } from '@/components/cpr/SessionMetrics';
+import { TechniqueCue } from '@/components/cpr/TechniqueCue';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { CardContainer } from '@/components/ui/CardContainer';
+import { Notice } from '@/components/ui/Notice';
+import { PressTarget } from '@/components/ui/PressTarget';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { TextLink } from '@/components/ui/TextLink';
+import { getCprFigures } from '@/src/cards/cprFigures';
+import { useCprPrompter } from '@/src/context/CprSessionContext';
+import { CPR_GUIDANCE } from '@/src/cpr/guidance';
+import { useCprControls } from '@/src/hooks/useCprControls';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { useStore } from '@/src/hooks/useStore';
+import { spacing } from '@/src/ui/tokens';
+
+export function CprScreen({ navigation, route }: ScreenProps<'Cpr'>): ReactElement {
+  const { status, options, withOpeningBreaths, changeOptions, startSession, stopSession } =
+    useCprControls(route.params);
+  const isSoundFailing = useStore(useCprPrompter().isSoundFailing);
+  const isLargeText = useIsLargeText();
+
+  const ageControl = <AgeControl options={options} onChange={changeOptions} />;
+  const startLabel = withOpeningBreaths
+    ? `Start with ${getCprFigures(options.age).openingBreathCount} breaths`
+    : 'Start CPR';
+
+  return (
+    <ScreenLayout
+      title="CPR"
+      titleAccessory={!isLargeText && <View style={styles.ageControl}>{ageControl}</View>}
+      scrollKey={status}
+      footer={
+        status === 'running' ? (
+          <SessionActions onStop={stopSession} />
+        ) : (
+          <ActionButton label={startLabel} icon="play" tone="emergency" onPress={startSession} />
+        )
+      }
+    >
+      {status === 'stopped' && (
+        <Notice
+          tone="primary"
+          title="Prompter stopped"
+          message={CPR_GUIDANCE.keepWatching.text}
+          isAnnounced
+        >
+          <TextLink
+            label="Recovery position"
+            onPress={() => navigation.navigate('Card', { cardKey: 'recovery-position' })}
+          />
+          <TextLink
+            label="Open incident"
+            onPress={() => navigation.navigate('Incident', undefined, { pop: true })}
+          />
+        </Notice>
+      )}
+      <ModeControl options={options} onChange={changeOptions} />
+      {status === 'running' ? (
+        <BeatCounter />
+      ) : (
+        <PressTarget accessibilityLabel="Start" onPress={startSession} style={styles.startTarget}>
+          <BeatCounter />
+        </PressTarget>
+      )}
+      {isSoundFailing && (
+        <Notice
+          icon="volume-mute"
+          title="No sound: follow the count"
+          message="A call can silence the beat. Topside keeps trying."
+          isAnnounced
+        />
+      )}
+      {isLargeText && ageControl}
+      <TechniqueCue age={options.age} />
+      <CprReminder />
+      <CardContainer style={styles.metrics}>
+        <ElapsedMetric />
+        <CycleMetric />
+        <View style={styles.rateControl}>
+          <RateControl options={options} onChange={changeOptions} />
+        </View>
+      </CardContainer>
+      <OutputToggles options={options} onChange={changeOptions} />
+      <CueSources age={options.age} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  ageControl: { flex: 3.6 },
+  startTarget: { alignSelf: 'center' },
+  metrics: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    columnGap: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  rateControl: { flexGrow: 1 },
+});

@@ -1,0 +1,80 @@
+// Leads from an unresponsive person to CPR or the recovery position with one question.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { BreathingAnswer } from '@/components/cpr/BreathingAnswer';
+import { CitationChips } from '@/components/first-aid/CitationChips';
+import { Illustration } from '@/components/illustration/Illustration';
+import { AppText } from '@/components/ui/AppText';
+import { CardContainer } from '@/components/ui/CardContainer';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { getCprFigures } from '@/src/cards/cprFigures';
+import { useCprPrompter } from '@/src/context/CprSessionContext';
+import { CPR_GUIDANCE } from '@/src/cpr/guidance';
+import { useCprDefaults } from '@/src/hooks/useCprDefaults';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { spacing } from '@/src/ui/tokens';
+
+export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>): ReactElement {
+  const prompter = useCprPrompter();
+  const [defaults] = useCprDefaults();
+  const isLargeText = useIsLargeText();
+  const { call, fetchAed, abnormalBreathing, checkBreathing } = CPR_GUIDANCE;
+
+  function startCpr({ withOpeningBreaths }: { withOpeningBreaths: boolean }): void {
+    prompter.startSession({ ...defaults, mode: 'with_breaths' }, withOpeningBreaths);
+    // popTo replaces this screen, or returns to a prompter that is already in the stack.
+    navigation.popTo('Cpr');
+  }
+
+  const answers = (
+    <>
+      <BreathingAnswer
+        answer="No: from the water, or a child"
+        outcome={`Starts CPR with ${getCprFigures('child').openingBreathCount} breaths`}
+        icon="water"
+        tone="emergency"
+        onPress={() => startCpr({ withOpeningBreaths: true })}
+      />
+      <BreathingAnswer
+        answer="No: an adult collapsed"
+        outcome="Starts CPR with compressions"
+        icon="heart"
+        tone="emergency"
+        onPress={() => startCpr({ withOpeningBreaths: false })}
+      />
+      <BreathingAnswer
+        answer="Yes"
+        outcome="Opens the recovery position"
+        icon="checkmark-circle"
+        tone="primary"
+        onPress={() => navigation.navigate('Card', { cardKey: 'recovery-position' })}
+      />
+    </>
+  );
+
+  // With large text the answers would fill the screen, so they scroll with the question.
+  return (
+    <ScreenLayout title="Not responding?" footer={!isLargeText && answers}>
+      <Notice tone="emergency" icon="call" title={call.text} message={fetchAed.text} />
+      <CardContainer style={styles.card}>
+        <View>
+          <AppText role="heading" variant="instruction">
+            Breathing normally?
+          </AppText>
+          <AppText variant="bodyStrong" color="emergency">
+            {abnormalBreathing.text}
+          </AppText>
+        </View>
+        {isLargeText && answers}
+        <AppText>{checkBreathing.text}</AppText>
+        <Illustration imageRef="check-breathing" />
+        <CitationChips sourceIds={checkBreathing.sourceIds} />
+      </CardContainer>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: spacing.md } });

@@ -1,0 +1,88 @@
+// One line under the counter: the swap cue when due, else the latest shock, else the AED reminder.
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { TextLink } from '@/components/ui/TextLink';
+import { useCprPrompter } from '@/src/context/CprSessionContext';
+import { useIncidentStore, useOpenIncident } from '@/src/context/IncidentContext';
+import { SWAP_CUE } from '@/src/cpr/cues';
+import { CPR_GUIDANCE } from '@/src/cpr/guidance';
+import { usePalette } from '@/src/hooks/usePalette';
+import { useStore } from '@/src/hooks/useStore';
+import { filterEvents } from '@/src/incident/incident';
+import { formatClockTime } from '@/src/time/timestamp';
+import { radius, spacing, type Tone, touchTarget } from '@/src/ui/tokens';
+
+export function CprReminder(): ReactElement {
+  const navigation = useNavigation();
+  const incidentStore = useIncidentStore();
+  const incident = useOpenIncident();
+  const isSwapDue = useStore(useCprPrompter().isSwapDue);
+  if (isSwapDue) return <ReminderLine icon="swap-horizontal" tone="warning" text={SWAP_CUE} />;
+
+  const shocks = incident ? filterEvents(incident, 'shock') : [];
+  const latestShock = shocks.at(-1);
+  if (latestShock) {
+    return (
+      <ReminderLine
+        icon="flash"
+        tone="primary"
+        text={`Shock ${shocks.length} logged at ${formatClockTime(latestShock.at)}`}
+      >
+        <TextLink
+          label="Undo"
+          accessibilityLabel="Undo shock"
+          onPress={() => incidentStore.removeEvent(latestShock.id)}
+        />
+      </ReminderLine>
+    );
+  }
+  return (
+    <ReminderLine icon="flash" tone="primary" text={CPR_GUIDANCE.fetchAed.text}>
+      <TextLink
+        label="How to use"
+        accessibilityLabel="How to use an AED"
+        onPress={() => navigation.navigate('Card', { cardKey: 'aed' })}
+      />
+    </ReminderLine>
+  );
+}
+
+function ReminderLine({
+  icon,
+  tone,
+  text,
+  children,
+}: PropsWithChildren<{ icon: IconName; tone: Tone; text: string }>): ReactElement {
+  const { tint, border } = usePalette()[tone];
+  return (
+    <View style={[styles.line, { backgroundColor: tint, borderColor: border }]}>
+      <Icon name={icon} color={tone} />
+      <AppText
+        variant={children ? 'label' : 'heading'}
+        color={children ? 'text' : tone}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: touchTarget.minimum,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.icon,
+    borderWidth: 1,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,8 @@
+// Whether the system text size calls for a layout with fewer fixed parts.
+import { useWindowDimensions } from 'react-native';
+
+const LARGE_FONT_SCALE = 1.3;
+
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}

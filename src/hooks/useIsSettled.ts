@@ -1,0 +1,14 @@
+// Guards a button that appears under the user's finger from the second half of a double tap.
+import { useEffect, useState } from 'react';
+
+const DOUBLE_TAP_WINDOW_MS = 450;
+
+/** False from mounting until a double tap would be over. */
+export function useIsSettled(): boolean {
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSettled;
+}

@@ -1,5 +1,0 @@
-import type { Torch } from '@/src/services/Torch';
-
-export function createDeviceTorch(): Torch {
-  return {};
-}
