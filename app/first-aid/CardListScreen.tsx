@@ -1,7 +1,41 @@
-import type { ReactElement } from 'react';
+// The First aid tab: search above the life-saving guides and the full list.
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { CardCatalogue } from '@/components/first-aid/CardCatalogue';
+import { CardSearchResults } from '@/components/first-aid/CardSearchResults';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { SearchField } from '@/components/ui/SearchField';
+import { getCardSearch } from '@/src/cards/search';
 
 export function CardListScreen(): ReactElement {
-  return <ScreenLayout title="First aid" />;
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+
+  // The index is built after the list has appeared, so that neither it nor a keystroke waits.
+  useEffect(() => {
+    const timer = setTimeout(getCardSearch);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <ScreenLayout
+      eyebrow="First aid"
+      title="What do you see?"
+      header={
+        <SearchField
+          label="Search first aid"
+          placeholder="Search: tingling, sting, blood…"
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+      scrollKey={query.trim()}
+    >
+      {isSearching ? (
+        <CardSearchResults cards={getCardSearch()(query)} onClear={() => setQuery('')} />
+      ) : (
+        <CardCatalogue />
+      )}
+    </ScreenLayout>
+  );
 }
