@@ -8,7 +8,8 @@ export type CareRouteParams = {
   NeuroExam: undefined;
 };
 
-export const careRoutes: Partial<ScreenLoaders<CareRouteParams>> = {
+export const careRoutes: ScreenLoaders<CareRouteParams> = {
   NotResponding: () => require('./NotRespondingScreen').NotRespondingScreen,
   Cpr: () => require('./CprScreen').CprScreen,
+  NeuroExam: () => require('./NeuroExamScreen').NeuroExamScreen,
 };
