@@ -3,9 +3,16 @@ import type { ScreenLoaders } from '@/app/navigation/routeTypes';
 
 export type IncidentRouteParams = {
   StartIncident: undefined;
-  Incident: { incidentId?: string } | undefined;
+  Incident: undefined;
   IncidentHistory: undefined;
   Report: { incidentId: string };
+  Handover: { incidentId: string };
 };
 
-export const incidentRoutes: Partial<ScreenLoaders<IncidentRouteParams>> = {};
+export const incidentRoutes: ScreenLoaders<IncidentRouteParams> = {
+  StartIncident: () => require('./StartIncidentScreen').StartIncidentScreen,
+  Incident: () => require('./IncidentScreen').IncidentScreen,
+  IncidentHistory: () => require('./IncidentHistoryScreen').IncidentHistoryScreen,
+  Report: () => require('./ReportScreen').ReportScreen,
+  Handover: () => require('./HandoverScreen').HandoverScreen,
+};

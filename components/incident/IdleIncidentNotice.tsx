@@ -7,7 +7,7 @@ import { useIncidentStore, useOpenIncident } from '@/src/context/IncidentContext
 import { useServices } from '@/src/context/ServicesContext';
 import { useNow } from '@/src/hooks/useNow';
 import { findIdleGap } from '@/src/incident/findIdleGap';
-import { formatCalendarDate, formatClockTime } from '@/src/time/timestamp';
+import { formatTimeAndDate } from '@/src/time/timestamp';
 
 export function IdleIncidentNotice(): ReactElement | null {
   const { clock } = useServices();
@@ -19,7 +19,7 @@ export function IdleIncidentNotice(): ReactElement | null {
   const subject = incident.casualtyLabel
     ? `The incident for ${incident.casualtyLabel}`
     : 'An incident';
-  const startedAt = `${formatClockTime(incident.startedAt)} on ${formatCalendarDate(incident.startedAt)}`;
+  const startedAt = formatTimeAndDate(incident.startedAt);
   return (
     <Notice
       icon="time"

@@ -1,16 +1,15 @@
 // Lays tiles out in equal columns, with fewer columns when the system text is large.
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { LARGE_FONT_SCALE, spacing } from '@/src/ui/tokens';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { spacing } from '@/src/ui/tokens';
 
 export function TileGrid({
   columnCount,
   children,
 }: PropsWithChildren<{ columnCount: number }>): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const fittingColumnCount =
-    fontScale >= LARGE_FONT_SCALE ? Math.max(1, columnCount - 1) : columnCount;
+  const fittingColumnCount = useIsLargeText() ? Math.max(1, columnCount - 1) : columnCount;
   // Rounded down, so that thirds never add up to more than the row.
   const cellWidth = `${Math.floor(10_000 / fittingColumnCount) / 100}%` as const;
   return (

@@ -10,7 +10,7 @@ export interface PdfFailure {
   retry: () => Promise<void>;
 }
 
-interface PdfExport {
+export interface PdfExport {
   sharePdf: () => Promise<void>;
   printPdf: () => Promise<void>;
   failure: PdfFailure | null;

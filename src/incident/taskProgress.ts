@@ -13,7 +13,7 @@ export function describeCalls(incident: Incident): {
 
   const latestTimeByNumber = new Map(calls.map((call) => [call.text, call.at]));
   const lines = [...latestTimeByNumber].map(
-    ([number, at]) => `${number} dialled at ${formatClockTime(at)}`,
+    ([number, at]) => `${number}, dialled at ${formatClockTime(at)}`,
   );
   if (!isEmergencyNumberDialled) lines.push('Emergency number not dialled yet');
   return { isEmergencyNumberDialled, summary: lines.join('\n') };
@@ -21,12 +21,14 @@ export function describeCalls(incident: Incident): {
 
 export function findLatestCardStep(
   incident: Incident,
-): { cardKey: string; summary: string } | null {
+): { cardKey: string; stepKey: string; summary: string } | null {
   const event = filterEvents(incident, 'card_step').at(-1);
   if (!event?.refId) return null;
+  const [cardKey, stepKey] = event.refId.split('/');
   // The event's text is "<card title>, step <n> of <count>: <instruction>".
   return {
-    cardKey: event.refId.split('/')[0],
+    cardKey,
+    stepKey,
     summary: event.text.replace(/(step \d+ of \d+):.*/s, '$1'),
   };
 }

@@ -151,6 +151,3 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
-
-/** From this system text scale, side-by-side layouts stack. */
-export const LARGE_FONT_SCALE = 1.3;

@@ -69,6 +69,7 @@ describe('task progress', () => {
     ]);
     expect(findLatestCardStep(incident)).toEqual({
       cardKey: 'cpr-adult',
+      stepKey: 'call',
       summary: 'CPR: adult, step 2 of 8',
     });
   });

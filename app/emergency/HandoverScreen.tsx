@@ -1,0 +1,29 @@
+// The report's summary in large text, to hold up to a doctor when nothing can be sent.
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { FactCard } from '@/components/incident/FactCard';
+import { MissingIncidentScreen } from '@/components/incident/MissingIncidentScreen';
+import { AppText } from '@/components/ui/AppText';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { useIncident } from '@/src/context/IncidentContext';
+import { useDepthUnit } from '@/src/hooks/useDepthUnit';
+import { getCasualtyName } from '@/src/incident/describeIncident';
+import { buildSummary } from '@/src/report/buildSummary';
+import { formatTimeAndDate, formatUtcOffset } from '@/src/time/timestamp';
+
+export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactElement {
+  const incident = useIncident(route.params.incidentId);
+  const depthUnit = useDepthUnit();
+  if (!incident) return <MissingIncidentScreen />;
+
+  const { startedAt } = incident;
+  const { casualty, care } = buildSummary(incident, depthUnit);
+  return (
+    <ScreenLayout eyebrow="Handover" title={getCasualtyName(incident)}>
+      <AppText color="secondaryText">{`Started ${formatTimeAndDate(startedAt)}. All times are ${formatUtcOffset(startedAt.utcOffsetMinutes)}.`}</AppText>
+      <FactCard group={casualty} isLargeText />
+      <FactCard group={care} isLargeText />
+    </ScreenLayout>
+  );
+}

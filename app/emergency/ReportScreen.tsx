@@ -1,0 +1,79 @@
+// The report of an open or closed incident: summary, timeline and Share PDF.
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { CloseIncidentSheet } from '@/components/incident/CloseIncidentSheet';
+import { DeleteIncidentSheet } from '@/components/incident/DeleteIncidentSheet';
+import { FactCard } from '@/components/incident/FactCard';
+import { IncidentStatusBadge } from '@/components/incident/IncidentStatusBadge';
+import { MissingIncidentScreen } from '@/components/incident/MissingIncidentScreen';
+import { Timeline } from '@/components/incident/Timeline';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { NavigationRow } from '@/components/ui/NavigationRow';
+import { PdfFailureNotice } from '@/components/ui/PdfFailureNotice';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { useIncident } from '@/src/context/IncidentContext';
+import { useDepthUnit } from '@/src/hooks/useDepthUnit';
+import { useReportExport } from '@/src/hooks/useReportExport';
+import { getCasualtyName } from '@/src/incident/describeIncident';
+import type { Incident } from '@/src/incident/incident';
+import { buildSummary } from '@/src/report/buildSummary';
+import { listEvacuationFacts } from '@/src/report/facts';
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+  const incident = useIncident(route.params.incidentId);
+  return incident ? <IncidentReport incident={incident} /> : <MissingIncidentScreen />;
+}
+
+function IncidentReport({ incident }: { incident: Incident }): ReactElement {
+  const navigation = useNavigation();
+  const depthUnit = useDepthUnit();
+  const { sharePdf, failure } = useReportExport(incident);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const { casualty, care } = buildSummary(incident, depthUnit);
+  const ConfirmationSheet = incident.closedAt ? DeleteIncidentSheet : CloseIncidentSheet;
+
+  return (
+    <ScreenLayout
+      eyebrow="Incident report"
+      title={getCasualtyName(incident)}
+      titleAccessory={<IncidentStatusBadge incident={incident} />}
+      sheet={
+        isConfirming && (
+          <ConfirmationSheet incidentId={incident.id} onCancel={() => setIsConfirming(false)} />
+        )
+      }
+      footer={
+        <>
+          {failure && <PdfFailureNotice failure={failure} />}
+          <ButtonRow>
+            <ActionButton
+              label={incident.closedAt ? 'Delete' : 'Close incident'}
+              appearance="outline"
+              onPress={() => setIsConfirming(true)}
+            />
+            <ActionButton label="Share PDF" icon="share-outline" onPress={sharePdf} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <NavigationRow
+        icon="expand-outline"
+        title="Show the doctor"
+        subtitle="Large text, when nothing can be sent"
+        onPress={() => navigation.navigate('Handover', { incidentId: incident.id })}
+      />
+      <FactCard group={casualty} />
+      <FactCard group={care} />
+      <Timeline incident={incident} />
+      {incident.plan && (
+        <FactCard
+          group={{ title: 'Action plan in use', facts: listEvacuationFacts(incident.plan) }}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,56 @@
+// The two questions that identify a casualty, for starting or editing an incident.
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { CardContainer } from '@/components/ui/CardContainer';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextField } from '@/components/ui/TextField';
+
+interface CasualtyFieldsProps {
+  diverInvolved: boolean | null;
+  onChangeDiverInvolved: (diverInvolved: boolean) => void;
+  labelText: string;
+  onChangeLabelText: (labelText: string) => void;
+}
+
+const DIVER_OPTIONS = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
+export function CasualtyFields({
+  diverInvolved,
+  onChangeDiverInvolved,
+  labelText,
+  onChangeLabelText,
+}: CasualtyFieldsProps): ReactElement {
+  return (
+    <>
+      <CardContainer>
+        <AppText variant="instruction">Diver involved?</AppText>
+        <AppText color="secondaryText">
+          Choose Yes if the person who is hurt or ill has been diving. It changes what you say on
+          the call.
+        </AppText>
+        <SegmentedControl
+          accessibilityLabel="Diver involved?"
+          options={DIVER_OPTIONS}
+          value={diverInvolved}
+          onChange={onChangeDiverInvolved}
+        />
+      </CardContainer>
+      <CardContainer>
+        <TextField
+          label="Name or description"
+          labelNote="Optional"
+          placeholder="For example, blue wetsuit"
+          maxLength={60}
+          autoCorrect={false}
+          returnKeyType="done"
+          value={labelText}
+          onChangeText={onChangeLabelText}
+        />
+      </CardContainer>
+    </>
+  );
+}
