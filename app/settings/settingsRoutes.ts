@@ -1,6 +1,10 @@
 // Routes of the settings.
 import type { ScreenLoaders } from '@/app/navigation/routeTypes';
 
-export type SettingsRouteParams = { Settings: undefined; About: undefined };
+export type SettingsRouteParams = { Settings: undefined; About: undefined; DataCredits: undefined };
 
-export const settingsRoutes: Partial<ScreenLoaders<SettingsRouteParams>> = {};
+export const settingsRoutes: ScreenLoaders<SettingsRouteParams> = {
+  Settings: () => require('./SettingsScreen').SettingsScreen,
+  About: () => require('./AboutScreen').AboutScreen,
+  DataCredits: () => require('./DataCreditsScreen').DataCreditsScreen,
+};

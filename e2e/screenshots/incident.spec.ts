@@ -1,0 +1,89 @@
+import { test } from '@playwright/test';
+
+import {
+  captureScreen,
+  changeScenario,
+  enterText,
+  openPreview,
+  openTab,
+  pressControl,
+} from '@/e2e/support/preview';
+
+test('incident, report and history', async ({ page }) => {
+  await openPreview(page);
+  await pressControl(page, 'Use my location');
+  await pressControl(page, 'Start incident');
+  await captureScreen(page, 'incident-start');
+  await pressControl(page, 'Yes', 'radio');
+  await enterText(page, 'Name or description', 'Blue wetsuit');
+  await pressControl(page, 'Start and see first aid');
+  await openTab(page, 'Emergency');
+  await pressControl(page, /^Start .*incident/);
+  await captureScreen(page, 'incident-start-already-open');
+  await pressControl(page, 'Continue this incident');
+  await captureScreen(page, 'incident-new');
+
+  await pressControl(page, /^Call local emergency/);
+  await pressControl(page, 'Log oxygen start');
+  await pressControl(page, 'Add note');
+  await enterText(page, 'Note', 'Says the tingling is easing');
+  await captureScreen(page, 'incident-note');
+  await pressControl(page, 'Save note');
+  await captureScreen(page, 'incident-filled');
+  await pressControl(page, /^Edit casualty/);
+  await captureScreen(page, 'incident-casualty');
+  await pressControl(page, 'Done');
+
+  await changeScenario(page, 'storage', 'full');
+  await pressControl(page, /^Call dive hotline/);
+  await page.getByText('Phone storage is full').waitFor();
+  await captureScreen(page, 'incident-storage-full');
+  await changeScenario(page, 'storage', 'works');
+  await pressControl(page, 'Retry saving');
+
+  await pressControl(page, 'Report');
+  await captureScreen(page, 'report-open');
+  await pressControl(page, /^Show the doctor/);
+  await captureScreen(page, 'report-handover');
+  await pressControl(page, 'Back');
+  await changeScenario(page, 'pdf', 'fails');
+  await pressControl(page, 'Share PDF');
+  await page.getByText('Abnormal findings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'report-share-failed');
+  await pressControl(page, 'Close incident');
+  await captureScreen(page, 'report-close');
+  await pressControl(page, 'Close it');
+  await captureScreen(page, 'report-closed');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^Past incidents/);
+  await captureScreen(page, 'incident-history');
+  await pressControl(page, /^Blue wetsuit/);
+  await pressControl(page, 'Delete');
+  await captureScreen(page, 'report-delete');
+  await pressControl(page, 'Delete incident');
+  await captureScreen(page, 'incident-history-empty');
+});
+
+test('settings and About', async ({ page }) => {
+  await openPreview(page);
+  await pressControl(page, 'Settings');
+  await captureScreen(page, 'settings');
+  await pressControl(page, /^About/);
+  await captureScreen(page, 'settings-about');
+  await pressControl(page, /^Numbers and map data/);
+  await captureScreen(page, 'settings-credits');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Delete all data/);
+  await captureScreen(page, 'settings-delete');
+  await pressControl(page, 'Delete everything');
+  await page.getByText('All data deleted.').waitFor();
+  await captureScreen(page, 'settings-deleted');
+});
+
+test('unreadable database', async ({ page }) => {
+  await openPreview(page, { storage: 'corrupt' });
+  await page.getByText('could not be opened').waitFor();
+  await captureScreen(page, 'storage-unreadable');
+});
