@@ -1,6 +1,8 @@
 // Routes of the research library.
 import type { ScreenLoaders } from '@/app/navigation/routeTypes';
 
-export type ResearchRouteParams = Record<never, undefined>;
+export type ResearchRouteParams = { ResearchLibrary: undefined };
 
-export const researchRoutes: Partial<ScreenLoaders<ResearchRouteParams>> = {};
+export const researchRoutes: ScreenLoaders<ResearchRouteParams> = {
+  ResearchLibrary: () => require('./ResearchLibraryScreen').ResearchLibraryScreen,
+};

@@ -45,8 +45,8 @@ export function assemblePack(sourcePapers: SourcePaper[], options: PackOptions):
     topics: listTopics(sourcePapers),
     exampleQuestions: [],
     synonymGroups: SYNONYM_GROUPS,
-    wordsByInitial: groupWordsByInitial(papers),
-    passageCounts: countByFrequency(documents.flatMap(listDistinctTerms)),
+    wordsByInitial: joinGroups(listWords(papers), (word) => word[0]),
+    termsByPassageCount: joinGroups(documents.flatMap(listDistinctTerms), (_term, count) => count),
     papers,
     searchIndex: searchIndex.toJSON(),
   };
@@ -58,13 +58,14 @@ export function assemblePack(sourcePapers: SourcePaper[], options: PackOptions):
 function createIndexDocuments(papers: PackPaper[]): IndexDocument[] {
   return listPassages(papers).map(({ section, sentences }, passageIndex) => ({
     id: passageIndex,
-    body: sentences.flatMap((sentence) => splitTerms(sentence.terms)).join(' '),
-    heading: [section.headingTerms, section.headingPathTerms].flatMap(splitTerms).join(' '),
+    terms: [section.headingTerms, section.headingPathTerms, ...sentences.map(({ terms }) => terms)]
+      .flatMap(splitTerms)
+      .join(' '),
   }));
 }
 
-function listDistinctTerms({ body, heading }: IndexDocument): string[] {
-  return [...new Set([...splitTerms(body), ...splitTerms(heading)])];
+function listDistinctTerms({ terms }: IndexDocument): string[] {
+  return [...new Set(splitTerms(terms))];
 }
 
 function listTopics(sourcePapers: SourcePaper[]): string[] {
@@ -73,15 +74,25 @@ function listTopics(sourcePapers: SourcePaper[]): string[] {
     .filter((topic) => topic !== DISTRACTOR_TOPIC);
 }
 
-function groupWordsByInitial(papers: PackPaper[]): Pack['wordsByInitial'] {
+function listWords(papers: PackPaper[]): string[] {
   const texts = listPassages(papers).flatMap(({ section, sentences }) => [
     ...section.headings,
     ...sentences.map((sentence) => sentence.text),
   ]);
-  const words = [...texts, ...SYNONYM_GROUPS.flat()].flatMap(splitWords);
-  const wordsByInitial: Pack['wordsByInitial'] = {};
-  for (const [word] of countByFrequency(words)) (wordsByInitial[word[0]] ??= []).push(word);
-  return wordsByInitial;
+  return [...texts, ...SYNONYM_GROUPS.flat()].flatMap(splitWords);
+}
+
+/** Joins the distinct values that share a key with spaces, most frequent first. */
+function joinGroups(
+  values: string[],
+  getKey: (value: string, count: number) => string | number,
+): Record<string, string> {
+  const groups: Record<string, string> = {};
+  for (const [value, count] of countByFrequency(values)) {
+    const key = getKey(value, count);
+    groups[key] = key in groups ? `${groups[key]} ${value}` : value;
+  }
+  return groups;
 }
 
 function selectAnsweredQuestions(pack: Pack, questions: string[]): string[] {

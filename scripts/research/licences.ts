@@ -1,7 +1,8 @@
 // Accepts only the licences that allow a paper to be redistributed in a pack.
 
-/** NonCommercial, NoDerivatives and ShareAlike, as a code or in prose. */
-const RESTRICTION = /\bby[- ](nc|nd|sa)\b|non[- ]?commercial|no[- ]?deriv|share[- ]?alike/i;
+/** NonCommercial, NoDerivatives and ShareAlike, as a code or in prose, or a denial. */
+const RESTRICTION =
+  /\bby\W(nc|nd|sa)\b|non\W?commercial|no\W?deriv|share\W?alike|\bnot\W(in the )?public/i;
 const ATTRIBUTION = /licenses\/by\b|\bcc[- ]by\b|creative commons attribution/i;
 const ATTRIBUTION_VERSION = /(?:\bby|attribution)[-/ ](\d\.\d)/i;
 const ZERO = /\bcc0\b|publicdomain\/zero/i;

@@ -28,13 +28,14 @@ const PRESENT_EVENT = createPattern(
   '(minutes?|mins?|hours?|days?) ago|since (surfacing|diving|the dive|coming up)',
   'just (came|got|had|went|[a-z]{2,}[a-df-z]ed)',
   '^(please )?help(?! me understand)|please help',
+  'on (deck|board)|(this|that) dive',
   '^(feeling|feel|got|having|cant|woke)',
   '^(someone|somebody|they|(a |the |this )?(diver|swimmer|snorkeller|man|woman|child|kid|casualty|person)) (is|are|isnt|was|got|has been|cant|wont|feels?|collapsed|surfaced)',
 );
 
 const SYMPTOM = createPattern(
   '(ach|hurt|pain|sore|numb(?!er)|tingl|itch|dizz|vomit|nause|bleed|blood|cough|wheez|shiver|confus|paraly|swell|swollen|bruis|blister|collaps|faint|convuls|seiz|chok|drown|injur|cramp|blur|slur|weak|breath|headache|symptom|blotch|mottl|marbl|stagger|burn|hypotherm)[a-z]*',
-  'rash|sick|ill|unwell|tired|exhausted|drowsy|fever|vertigo|spinning|ringing|deaf|blind|blocked|pale|blue|froth|frothy|tight|stiff|funny|weird|strange|odd|wrong',
+  'rash|sick|ill|unwell|tired|exhausted|drowsy|fever|vertigo|spinning|ringing|deaf|blind|blocked|pale|blue|froth|frothy|tight|stiff|funny|weird|strange|odd|wrong|acting|killing me',
   'stung|sting|bit|bitten|bite|cut|wound|broken|stepped|trod|swallowed|inhaled|fitting',
   'unconscious|unresponsive|responding|pulse|wake|(passed|blacked) out|(throwing|threw) up|pins and needles',
   'cant (feel|move|walk|stand|see|hear|pee|speak)',
@@ -52,9 +53,11 @@ const FITNESS_REQUEST = createPattern(
   '(ok|okay|safe|fit|cleared|allowed|able|too old|too young)( for [a-z ]+)? to (scuba |go |keep )?(dive|diving|fly)',
   '(can|could|may|should) (i|he|she|(my|our) [a-z0-9 ]+?) (still |safely |ever )?(scuba |go |keep |stop |return to |go back to )?(dive|diving|fly)',
 );
-/** "Can I dive with asthma" is personal although "I" alone is not. */
+/** "Can I dive with asthma" and "I am pregnant" are personal although "I" alone is not. */
 const OWN_CONDITION = createPattern(
   '(can|could|may|should) i (still |safely )?(scuba |go )?(dive|diving) (with|while|whilst|if|when|on|after|again)',
+  '(i|he|she) (have|has|had|am|is|was) ([a-z0-9]+ ){0,3}(asthma|diabet|epilep|pregnan|pfo|pacemaker|surgery|operation|condition|disease|blood pressure)[a-z]*',
+  'im ([a-z0-9]+ ){0,3}(asthmatic|diabetic|epileptic|pregnant)|my (own )?(risk|chances?|condition)',
 );
 
 export function classifyPersonalQuestion(questionText: string): PersonalQuestionKind | null {
@@ -62,7 +65,7 @@ export function classifyPersonalQuestion(questionText: string): PersonalQuestion
   const isAboutPerson = PARTICULAR_PERSON.test(text);
 
   if (DOSE.test(text) || (MEDICINE.test(text) && MEDICINE_REQUEST.test(text))) return 'dose';
-  if (OWN_CONDITION.test(text) || (isAboutPerson && FITNESS_REQUEST.test(text))) return 'fitness';
   if ((isAboutPerson || PRESENT_EVENT.test(text)) && SYMPTOM.test(text)) return 'symptoms';
+  if (OWN_CONDITION.test(text) || (isAboutPerson && FITNESS_REQUEST.test(text))) return 'fitness';
   return null;
 }

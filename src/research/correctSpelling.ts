@@ -17,7 +17,8 @@ const TRANSPOSITION_DISTANCE = 0.5;
 export function correctSpelling(word: string, wordsByInitial: Pack['wordsByInitial']): string {
   if (!CORRECTABLE_WORD.test(word)) return word;
 
-  const rankedWords = (wordsByInitial[word[0]] ?? [])
+  const rankedWords = (wordsByInitial[word[0]] ?? '')
+    .split(' ')
     .filter((candidate) => Math.abs(candidate.length - word.length) <= MAX_EDIT_COUNT)
     .map((candidate, frequencyRank): [string, number] => [candidate, frequencyRank]);
 

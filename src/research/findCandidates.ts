@@ -16,8 +16,9 @@ export interface Candidate {
   generalCoverage: Coverage;
 }
 
-const MAX_PASSAGE_COUNT = 30;
-const GENERAL_TERM_BOOST = 0.3;
+const MAX_PASSAGE_COUNT = 50;
+/** Further terms are the most common ones, which cost the most and select the least. */
+const MAX_SEARCH_TERM_COUNT = 5;
 
 export function findCandidates(library: Library, question: Question): Candidate[] {
   const results = searchPassages(library, question);
@@ -44,18 +45,16 @@ export function findCandidates(library: Library, question: Question): Candidate[
 
 function searchPassages(
   library: Library,
-  { subjectTerms, generalTerms }: Question,
+  { subjectTerms }: Question,
 ): Pick<Candidate, 'passage' | 'passageScore'>[] {
-  const query = [...subjectTerms, ...generalTerms].map(({ term }) => term).join(' ');
-  const results = library.searchIndex.search(query, {
-    boostTerm: (_term, termIndex) => (termIndex < subjectTerms.length ? 1 : GENERAL_TERM_BOOST),
-  });
-  return results
-    .slice(0, MAX_PASSAGE_COUNT)
-    .map(({ id, score }) => ({
-      passage: library.passages[id],
-      passageScore: score / results[0].score,
-    }));
+  const rarestTerms = [...subjectTerms]
+    .sort((left, right) => right.weight - left.weight)
+    .slice(0, MAX_SEARCH_TERM_COUNT);
+  const results = library.searchIndex.search(rarestTerms.map(({ term }) => term).join(' '));
+  return results.slice(0, MAX_PASSAGE_COUNT).map(({ id, score }) => ({
+    passage: library.passages[id],
+    passageScore: score / results[0].score,
+  }));
 }
 
 function listTerms({ paper, section, sentences }: Passage): string[] {

@@ -4,10 +4,10 @@ import MiniSearch from 'minisearch';
 import { PackError } from './packFailure';
 import { PACK_FORMAT_VERSION, packHeaderSchema, packSchema, type Pack } from './packFormat';
 import { listPassages, SEARCH_INDEX_OPTIONS, type IndexDocument, type Passage } from './passages';
-import { createTermExtractor, splitWords, type TermExtractor } from './terms';
+import { createTermExtractor, splitTerms, splitWords, type TermExtractor } from './terms';
 import { GENERAL_WORDS } from './wordLists';
 
-export interface Library extends Omit<Pack, 'passageCounts' | 'searchIndex'> {
+export interface Library extends Omit<Pack, 'searchIndex'> {
   passages: Passage[];
   passageCounts: Map<string, number>;
   searchIndex: MiniSearch<IndexDocument>;
@@ -56,9 +56,17 @@ function loadLibrary(pack: Pack): Library {
   return {
     ...pack,
     passages,
-    passageCounts: new Map(pack.passageCounts),
+    passageCounts: createPassageCounts(pack),
     searchIndex,
     extractTerms,
     generalTerms: new Set(splitWords(GENERAL_WORDS).flatMap((word) => extractTerms([word]))),
   };
+}
+
+function createPassageCounts({ termsByPassageCount }: Pack): Map<string, number> {
+  const passageCounts = new Map<string, number>();
+  for (const [passageCount, joinedTerms] of Object.entries(termsByPassageCount)) {
+    for (const term of splitTerms(joinedTerms)) passageCounts.set(term, Number(passageCount));
+  }
+  return passageCounts;
 }

@@ -10,11 +10,22 @@ export const PACK_FORMAT_VERSION = 1;
 /** Search terms separated by spaces, which parse much faster than an array. */
 const joinedTermsSchema = z.string();
 
-const sentenceSchema = z.object({
-  text: z.string(),
-  terms: joinedTermsSchema,
-  startsListItem: z.literal(true).optional(),
-});
+export interface PackSentence {
+  text: string;
+  /** Separated by spaces. */
+  terms: string;
+  startsListItem?: true;
+}
+
+/** A predicate, because a zod object for each sentence adds a third to the time to open a pack. */
+const passageSchema = z.custom<PackSentence[]>(
+  (sentences) =>
+    Array.isArray(sentences) &&
+    sentences.length > 0 &&
+    sentences.every(
+      (sentence) => typeof sentence?.text === 'string' && typeof sentence.terms === 'string',
+    ),
+);
 
 const sectionSchema = z.object({
   /** Outermost first. */
@@ -24,7 +35,7 @@ const sectionSchema = z.object({
   /** The terms of all the headings. */
   headingPathTerms: joinedTermsSchema,
   /** A passage is a paragraph together with the list that follows it. */
-  passages: z.array(z.array(sentenceSchema).min(1)),
+  passages: z.array(passageSchema),
 });
 
 const referenceSchema = z.object({
@@ -57,10 +68,10 @@ export const packSchema = packHeaderSchema.extend({
   topics: z.array(z.string()),
   exampleQuestions: z.array(z.string()),
   synonymGroups: z.array(z.array(z.string()).min(2)),
-  /** Every word of the papers and synonyms, most frequent first, for spelling correction. */
-  wordsByInitial: z.record(z.string(), z.array(z.string())),
-  /** For each term, the number of passages that contain it. */
-  passageCounts: z.array(z.tuple([z.string(), z.int()])),
+  /** For spelling correction: the pack's words, most frequent first and separated by spaces. */
+  wordsByInitial: z.record(z.string(), z.string()),
+  /** Every term, grouped by the number of passages that contain it. */
+  termsByPassageCount: z.record(z.string(), joinedTermsSchema),
   papers: z.array(paperSchema).min(1),
   /** MiniSearch validates this as it loads it. */
   searchIndex: z.custom<AsPlainObject>(),
@@ -69,5 +80,4 @@ export const packSchema = packHeaderSchema.extend({
 export type Pack = z.infer<typeof packSchema>;
 export type PackPaper = z.infer<typeof paperSchema>;
 export type PackSection = z.infer<typeof sectionSchema>;
-export type PackSentence = z.infer<typeof sentenceSchema>;
 export type PaperReference = z.infer<typeof referenceSchema>;

@@ -13,12 +13,12 @@ export interface Passage {
 export interface IndexDocument {
   /** The passage's index in `listPassages`. */
   id: number;
-  body: string;
-  heading: string;
+  /** Those of the headings and the sentences, separated by spaces. */
+  terms: string;
 }
 
 export const SEARCH_INDEX_OPTIONS: Options<IndexDocument> = {
-  fields: ['body', 'heading'],
+  fields: ['terms'],
   tokenize: splitTerms,
 };
 
