@@ -14,6 +14,6 @@ export interface DiveComputer {
    * Resolves after SCAN_DURATION_MS or when `signal` aborts.
    */
   scan(onDevice: (device: DiscoveredDevice) => void, signal: AbortSignal): Promise<void>;
-  /** Connects and lists the dives. The caller closes the session. */
+  /** Connects and lists the dives. The session lasts until it is closed or `signal` aborts. */
   connect(deviceId: string, signal: AbortSignal): Promise<ShearwaterSession>;
 }

@@ -3,8 +3,10 @@ export type DiveComputerErrorCode =
   | 'permission_denied'
   | 'bluetooth_off'
   | 'bluetooth_unavailable'
+  /** Before Android 12, a scan needs the location permission and location services. */
+  | 'location_denied'
   | 'location_off'
-  | 'scan_failed'
+  | 'bluetooth_failed'
   | 'unsupported_device'
   | 'timeout'
   | 'disconnected'
@@ -30,4 +32,9 @@ export function hasErrorCode(error: unknown, ...codes: DiveComputerErrorCode[]):
 
 export function assertNotCancelled(signal: AbortSignal): void {
   if (signal.aborted) throw new DiveComputerError('cancelled', 'The abort signal is set');
+}
+
+/** Any other error comes from the phone's Bluetooth stack. */
+export function getErrorCode(error: unknown): DiveComputerErrorCode {
+  return error instanceof DiveComputerError ? error.code : 'bluetooth_failed';
 }

@@ -43,26 +43,27 @@ export interface ShearwaterSession {
   /** The computer's dives, newest first. */
   manifest: ManifestEntry[];
   /** Returns the decompressed log, which has the layout of a .swlogdata file. */
-  downloadLog(entry: ManifestEntry, signal: AbortSignal): Promise<Uint8Array>;
-  /** Never rejects. */
+  downloadLog(entry: ManifestEntry): Promise<Uint8Array>;
+  /** Never rejects, and may be called more than once. */
   close(): Promise<void>;
 }
 
-/** Takes ownership of `transport`, and disconnects it if the session cannot be opened. */
+/** Takes ownership of `transport`. The session closes itself if opening fails or `signal` aborts. */
 export async function openSession(
   transport: ByteTransport,
   signal: AbortSignal,
 ): Promise<ShearwaterSession> {
   const channel = new RequestChannel(transport);
-  const close = (): Promise<void> => closeSession(channel, transport);
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> => (closing ??= closeSession(channel, transport));
+  signal.addEventListener('abort', close);
   try {
     const identity = await readIdentity(channel);
     const baseAddress = await readBaseAddress(channel);
     return {
       identity,
       manifest: await readManifest(channel, signal),
-      downloadLog: (entry, downloadSignal) =>
-        readCompressedLog(channel, baseAddress + entry.address, downloadSignal),
+      downloadLog: (entry) => readCompressedLog(channel, baseAddress + entry.address, signal),
       close,
     };
   } catch (error) {

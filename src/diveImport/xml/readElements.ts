@@ -6,7 +6,7 @@ import { getLocalName, scanTags, type XmlTag } from './scanTags';
 import { parseXmlFragment, type XmlElement } from './xmlElement';
 
 /** The number of characters that are scanned or parsed between two pauses. */
-export const STEP_LENGTH = 32_768;
+export const STEP_LENGTH = 16_384;
 
 /** The position of an element in the document. */
 interface ElementRange {

@@ -21,7 +21,7 @@ export async function getReadyManager(): Promise<BleManager> {
   const state = await waitForKnownState(manager);
   if (state === State.PoweredOn) return manager;
   throw new DiveComputerError(
-    ERROR_CODES_BY_STATE[state] ?? 'scan_failed',
+    ERROR_CODES_BY_STATE[state] ?? 'bluetooth_failed',
     `The adapter has state=${state}`,
   );
 }
@@ -29,14 +29,13 @@ export async function getReadyManager(): Promise<BleManager> {
 async function requestAndroidPermissions(apiLevel: number): Promise<void> {
   const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
     PermissionsAndroid.PERMISSIONS;
-  const permissions =
-    apiLevel >= FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS
-      ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
-      : [ACCESS_FINE_LOCATION];
+  const needsLocation = apiLevel < FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS;
+  const permissions = needsLocation ? [ACCESS_FINE_LOCATION] : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
   const results = await PermissionsAndroid.requestMultiple(permissions);
   const deniedPermission = permissions.find((permission) => results[permission] !== 'granted');
   if (deniedPermission) {
-    throw new DiveComputerError('permission_denied', `${deniedPermission} is not granted`);
+    const code = needsLocation ? 'location_denied' : 'permission_denied';
+    throw new DiveComputerError(code, `${deniedPermission} is not granted`);
   }
 }
 

@@ -34,7 +34,7 @@ function runScan(
     }
 
     function failScan(error: unknown): void {
-      reject(convertBleError(error, 'scan_failed'));
+      reject(convertBleError(error, 'bluetooth_failed'));
       stopScan();
     }
 

@@ -1,0 +1,77 @@
+// The first step of a file import: how to get a file, and which ones work.
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { CardContainer } from '@/components/ui/CardContainer';
+import { ChipRow } from '@/components/ui/ChoiceChip';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+
+import { DetailRow } from './DetailRow';
+import type { ImportHeading } from './importHeading';
+import { TransferPicture } from './TransferPicture';
+
+const FORMAT_NAMES = ['UDDF', 'Subsurface', 'Shearwater', 'MacDive', 'Suunto DM', 'Diving Log'];
+
+interface FileInstructionsProps {
+  heading: ImportHeading;
+  lastAttempt: 'cancelled' | 'picker_failed' | null;
+  onChoose: () => Promise<void>;
+}
+
+export function FileInstructions({
+  heading,
+  lastAttempt,
+  onChoose,
+}: FileInstructionsProps): ReactElement {
+  return (
+    <ScreenLayout
+      {...heading}
+      scrollKey={String(lastAttempt)}
+      footer={<ActionButton label="Choose files" icon="folder-open" onPress={onChoose} />}
+    >
+      {lastAttempt === 'cancelled' && (
+        <Notice
+          isAnnounced
+          tone="neutral"
+          title="Import cancelled"
+          message="No dives were added."
+        />
+      )}
+      {lastAttempt === 'picker_failed' && (
+        <Notice
+          isAnnounced
+          title="The phone could not open the file"
+          message="If it is in cloud storage, download it first. If the phone is full, free some space."
+        />
+      )}
+      <CardContainer>
+        <TransferPicture source="file" />
+        <DetailRow
+          icon={1}
+          title="Export from the logbook app"
+          detail="Choose UDDF if it is offered, and save the file on this phone."
+        />
+        <DetailRow
+          icon={2}
+          title="Choose one file or several"
+          detail="Each dive goes under its own date. Duplicates are skipped."
+        />
+      </CardContainer>
+      <SectionLabel>Works with</SectionLabel>
+      <CardContainer>
+        <ChipRow>
+          {FORMAT_NAMES.map((name) => (
+            <Badge key={name} label={name} />
+          ))}
+        </ChipRow>
+        <AppText variant="caption" color="secondaryText">
+          These files end in .uddf, .ssrf, .xml or .swlogdata.
+        </AppText>
+      </CardContainer>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,134 @@
+// Runs a file import: pick, parse everything, ask what is unclear, then save.
+import { yieldToEventLoop } from '@/src/async/yieldToEventLoop';
+import type { Dive } from '@/src/dives/dive';
+import type { FilePicker, PickedFile } from '@/src/services/FilePicker';
+import { createStore } from '@/src/state/createStore';
+
+import { type DiveChoice, listDiveChoices } from './diveChoices';
+import {
+  EMPTY_REPORT,
+  type ImportReport,
+  type ImportTarget,
+  mergeReports,
+  type RejectedFile,
+  type SaveFailure,
+} from './importReport';
+import type { ParsedDive } from './normalizeDive';
+import { readDiveFile } from './readDiveFile';
+import { saveInBatches } from './saveInBatches';
+
+type FileImportState =
+  | { step: 'start'; lastAttempt: 'cancelled' | 'picker_failed' | null }
+  | { step: 'reading'; fileName: string; fraction: number; diveCount: number }
+  | { step: 'confirming_date'; fileName: string; dives: Dive[]; confirm: (dive: Dive) => void }
+  | { step: 'choosing'; choices: DiveChoice<Dive>[]; confirm: (dives: Dive[]) => void }
+  | { step: 'saving'; savedCount: number; totalCount: number }
+  | { step: 'rejected'; files: RejectedFile[] }
+  | { step: 'finished'; report: ImportReport; unsavedDives: Dive[]; failure: SaveFailure | null };
+
+export class FileImport {
+  readonly state = createStore<FileImportState>({ step: 'start', lastAttempt: null });
+  private abortController = new AbortController();
+
+  constructor(
+    private readonly filePicker: FilePicker,
+    private readonly target: ImportTarget,
+    private readonly getMonotonicMs: () => number,
+  ) {}
+
+  async importFiles(): Promise<void> {
+    this.abortController = new AbortController();
+    const files = await this.filePicker.pickFiles().catch(() => null);
+    if (!files) return this.state.setState({ step: 'start', lastAttempt: 'picker_failed' });
+    if (files.length === 0) return;
+
+    const { dives, report } = await this.readFiles(files);
+    if (this.abortController.signal.aborted) {
+      return this.state.setState({ step: 'start', lastAttempt: 'cancelled' });
+    }
+    if (dives.length === 0)
+      return this.state.setState({ step: 'rejected', files: report.rejectedFiles });
+    await this.saveDives(this.target.isIncident ? await this.chooseDives(dives) : dives, report);
+  }
+
+  /** Saves the dives that a storage failure left unsaved. */
+  async retrySave(): Promise<void> {
+    const state = this.state.getState();
+    if (state.step !== 'finished') return;
+    this.abortController = new AbortController();
+    await this.saveDives(state.unsavedDives, state.report);
+  }
+
+  /** Stops a running import and removes whatever it has saved. */
+  cancel(): void {
+    this.abortController.abort();
+  }
+
+  private async readFiles(files: PickedFile[]): Promise<{ dives: Dive[]; report: ImportReport }> {
+    const { signal } = this.abortController;
+    const dives: Dive[] = [];
+    let report = EMPTY_REPORT;
+    for (const [fileIndex, file] of files.entries()) {
+      if (signal.aborted) break;
+      const onProgress = (fraction: number, diveCount: number): void =>
+        this.state.setState({
+          step: 'reading',
+          fileName: file.name,
+          fraction: (fileIndex + fraction) / files.length,
+          diveCount: dives.length + diveCount,
+        });
+      onProgress(0, 0);
+      await yieldToEventLoop();
+      const contents = await readDiveFile(file, {
+        signal,
+        getMonotonicMs: this.getMonotonicMs,
+        onProgress,
+      });
+      report = mergeReports(report, contents.report);
+      for (const parsedDive of contents.dives)
+        dives.push(await this.confirmDate(parsedDive, file.name));
+    }
+    files.forEach((file) => file.release());
+    return { dives, report };
+  }
+
+  private async confirmDate(
+    { dive, alternativeStartAt }: ParsedDive,
+    fileName: string,
+  ): Promise<Dive> {
+    if (!alternativeStartAt) return dive;
+    const dives = [dive, { ...dive, startAt: alternativeStartAt }];
+    return new Promise((confirm) =>
+      this.state.setState({ step: 'confirming_date', fileName, dives, confirm }),
+    );
+  }
+
+  /** Asks only if the file holds older dives than a doctor needs. */
+  private async chooseDives(dives: Dive[]): Promise<Dive[]> {
+    const choices = listDiveChoices(dives, await this.target.listStoredDives(), true);
+    if (choices.every(({ isSuggested, isImported }) => isSuggested || isImported)) return dives;
+    return new Promise((confirm) => this.state.setState({ step: 'choosing', choices, confirm }));
+  }
+
+  private async saveDives(dives: Dive[], earlierReport: ImportReport): Promise<void> {
+    const { signal } = this.abortController;
+    const outcome = await saveInBatches(dives, this.target, {
+      signal,
+      onProgress: (savedCount) =>
+        this.state.setState({ step: 'saving', savedCount, totalCount: dives.length }),
+    });
+    const report = mergeReports(earlierReport, outcome.report);
+    if (signal.aborted && (await this.rollBack(report))) {
+      return this.state.setState({ step: 'start', lastAttempt: 'cancelled' });
+    }
+    this.state.setState({ step: 'finished', ...outcome, report });
+  }
+
+  /** Returns false if the dives are still stored, so that the result shows them with Undo. */
+  private rollBack({ importedDives }: ImportReport): Promise<boolean> {
+    return this.target.removeDives(importedDives).then(
+      () => true,
+      () => false,
+    );
+  }
+}
