@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CallBar } from '@/components/call-bar/CallBar';
 import { CprBanner } from '@/components/cpr/CprBanner';
+import { CountdownBanner } from '@/components/first-aid/CountdownBanner';
 import { ScreenErrorBoundary } from '@/components/root/ScreenErrorBoundary';
 import { StorageBanner } from '@/components/root/StorageBanner';
 import { BackdropOffsetContext, PageBackdrop } from '@/components/ui/PageBackdrop';
@@ -41,6 +42,7 @@ export function RootLayout(): ReactElement {
         <PageBackdrop />
         <CallBar isFullSize={routeName === 'Home'} />
         <CprBanner isOnCprScreen={routeName === 'Cpr'} />
+        <CountdownBanner />
         <StorageBanner />
         <View style={styles.fill} onLayout={(event) => setNavigatorTop(event.nativeEvent.layout.y)}>
           <BackdropOffsetContext value={navigatorTop}>

@@ -41,6 +41,6 @@ export async function captureScreen(page, name) {
   );
   await page.screenshot({
     path: `screenshots/all/${variant}/${name}.png`,
-    style: '[data-testid="dev-control"] { display: none; }',
+    style: '[data-testid="dev-control"], .__expo_fast_refresh { display: none !important; }',
   });
 }

@@ -22,7 +22,7 @@ th, td { padding: 0.3em 6pt 0.3em 0; border-top: 0.5pt solid ${palette.controlBo
 th { color: ${palette.secondaryText}; font-weight: 400; }
 tr { break-inside: avoid; }
 .summary { font-size: 11pt; }
-.summary th, .plan th { width: 22%; }
+.summary th, .plan th { width: 25%; }
 .summary td { font-weight: 700; }
 .summary bdi { display: block; text-align: left; }
 .dense { font-size: 8.5pt; line-height: 1.22; }
@@ -35,7 +35,7 @@ tr { break-inside: avoid; }
 .muted { color: ${palette.secondaryText}; font-weight: 400; }
 .disclaimer { margin-top: 1.4em; font-size: 8pt; }
 .details { break-before: page; }
-.time { width: 58pt; font-variant-numeric: tabular-nums; }
+.time { width: 66pt; font-variant-numeric: tabular-nums; }
 .title { width: 130pt; }
 .text { white-space: pre-wrap; }
 .dives table { margin-bottom: 4pt; table-layout: auto; font-size: 9pt; overflow-wrap: normal; }

@@ -60,7 +60,7 @@ export const lightPalette: Palette = {
   success: { text: '#166534', tint: '#F0FDF4', border: '#BBF7D0', fill: '#166534' },
   neutral: { text: '#334155', tint: '#F1F5F9', border: '#E2E8F0', fill: '#334155' },
   chart: {
-    grid: '#E2E8F0',
+    grid: '#C3CEDD',
     profileLine: '#1D4ED8',
     profileArea: '#E3EAFB',
     ceilingLine: '#B45309',
@@ -92,7 +92,7 @@ export const darkPalette: Palette = {
   success: { text: '#86E3A8', tint: '#11301F', border: '#1F5C39', fill: '#166534' },
   neutral: { text: '#CBD5E1', tint: '#1F2C45', border: '#26344F', fill: '#44546D' },
   chart: {
-    grid: '#26344F',
+    grid: '#3D4E6E',
     profileLine: '#93B8FF',
     profileArea: '#1C2F58',
     ceilingLine: '#F5B95A',
