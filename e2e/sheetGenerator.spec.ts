@@ -1,7 +1,6 @@
 // Uses the built web page from disk, prints it, and reads the paper back with independent tools.
-import { execFileSync, execSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { pathToFileURL } from 'node:url';
 
 import { expect, test } from '@playwright/test';
 import jsQR from 'jsqr';
@@ -9,11 +8,11 @@ import { PNG } from 'pngjs';
 
 import { createPlanAtLimits, listCharacters } from '@/__tests__/support/planFixtures';
 import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
-import { PLAN_FIELD_NAMES, PLAN_FIELDS } from '@/src/plans/planForm';
 import { decodePlanPayload } from '@/src/plans/planPayload';
 import { renderSheetDocument } from '@/src/plans/sheet/renderSheet';
 
-const PAGE_URL = pathToFileURL('dist/sheet-generator/index.html').href;
+import { buildPage, fillForm, getField, PAGE_URL } from './support/sheetGenerator';
+
 const RASTER_DPI = 150;
 const REVISION_TIME = '2027-01-09T12:00:00.000Z';
 
@@ -25,6 +24,7 @@ const PLANS_BY_DESCRIPTION = {
   'wide Cyrillic at every limit': createPlanAtLimits([...'ЖШЩЮЫ']),
   'wide Tamil at every limit': createPlanAtLimits([...'ஔஊணஹ']),
   'wide Latin at every limit': createPlanAtLimits([...'WM@']),
+  'link-like punctuation at every limit': createPlanAtLimits(listCharacters(0x21, 0x7e)),
   'mixed scripts at every limit': createPlanAtLimits([
     ...listCharacters(0x1401, 0x166c),
     ...listCharacters(0x3400, 0x4db5),
@@ -32,18 +32,6 @@ const PLANS_BY_DESCRIPTION = {
     ...listCharacters(0xac00, 0xd7a3),
   ]),
 };
-
-function getField(page, fieldName) {
-  return page.getByLabel(PLAN_FIELDS[fieldName].label, { exact: true });
-}
-
-async function fillForm(page, plan) {
-  for (const fieldName of PLAN_FIELD_NAMES) {
-    const field = getField(page, fieldName);
-    if (fieldName === 'regionCode') await field.selectOption(plan.regionCode);
-    else await field.fill(plan[fieldName]);
-  }
-}
 
 async function printAndScan(page) {
   const pdfPath = test.info().outputPath('sheet.pdf');
@@ -95,9 +83,7 @@ async function expectScannableA5Page(page, expectedPlan) {
 test.use({ viewport: { width: 1280, height: 800 } });
 
 test.describe('web page', () => {
-  test.beforeAll(() => {
-    execSync('npm run sheet-generator:build');
-  });
+  test.beforeAll(buildPage);
 
   test.beforeEach(async ({ page }) => {
     await page.clock.setFixedTime(REVISION_TIME);

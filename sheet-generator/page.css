@@ -46,7 +46,7 @@
   }
   h1 {
     margin: 4px 0 8px;
-    font-size: 2.125rem;
+    font-size: clamp(1.625rem, 8vw, 2.125rem);
     font-weight: 800;
     letter-spacing: -0.025em;
     line-height: 1.15;
@@ -130,6 +130,16 @@
     background: var(--surface);
     color: inherit;
     font: inherit;
+  }
+  select {
+    padding-right: 40px;
+    background:
+      linear-gradient(45deg, transparent 50%, currentColor 50%) right 22px center / 6px 6px
+        no-repeat,
+      linear-gradient(-45deg, transparent 50%, currentColor 50%) right 16px center / 6px 6px
+        no-repeat,
+      var(--surface);
+    appearance: none;
   }
   textarea {
     resize: vertical;

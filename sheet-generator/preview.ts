@@ -3,6 +3,7 @@ import { normalizePlanDraft } from '@/src/plans/normalizePlanDraft';
 import type { PlanDraft } from '@/src/plans/planForm';
 import { renderQrSvg } from '@/src/plans/sheet/renderQrSvg';
 import { renderSheetMarkup } from '@/src/plans/sheet/renderSheet';
+import { formatCount } from '@/src/text/formatCount';
 
 import { getElement, showLiveText } from './formControls';
 
@@ -14,8 +15,10 @@ export function showPreview(draft: PlanDraft, invalidFieldCount: number): void {
   getElement('preview').innerHTML = renderSheetMarkup(plan, isValid ? renderQrSvg(plan) : null);
 
   const status = getElement('status');
-  const noun = invalidFieldCount === 1 ? 'field' : 'fields';
-  showLiveText(status, isValid ? 'Ready to print' : `${invalidFieldCount} ${noun} to finish`);
+  showLiveText(
+    status,
+    isValid ? 'Ready to print' : `${formatCount(invalidFieldCount, 'field')} to finish`,
+  );
   status.classList.toggle('ready', isValid);
 }
 

@@ -1,6 +1,6 @@
 // Relates a plan's two numbers to those that the app bundles for its region.
 import { formatPhoneNumber } from '@/src/emergencyNumbers/formatPhoneNumber';
-import { findRegion } from '@/src/emergencyNumbers/regions';
+import { findRegion, isExcludedHotline } from '@/src/emergencyNumbers/regions';
 
 import type { PlanFields } from './actionPlan';
 import { normalizePhoneNumber } from './normalizePlanDraft';
@@ -50,10 +50,12 @@ export function findNumberDifference(
   if (bundledNumber === '') {
     return { bundledNumber, message: `Topside lists no number for ${region.name}. Ask locally.` };
   }
-  if (normalizePhoneNumber(plan[fieldName]) === bundledNumber) return null;
+  const phoneNumber = normalizePhoneNumber(plan[fieldName]);
+  if (phoneNumber === bundledNumber) return null;
+  const warning = isExcludedHotline(phoneNumber) ? 'That number may be out of date. ' : '';
   return {
     bundledNumber,
-    message: `Topside lists ${formatPhoneNumber(bundledNumber)} for ${region.name}.`,
+    message: `${warning}Topside lists ${formatPhoneNumber(bundledNumber)} for ${region.name}.`,
   };
 }
 

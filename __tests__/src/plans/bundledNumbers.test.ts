@@ -50,6 +50,12 @@ describe('findNumberDifference', () => {
     expect(findNumberDifference(plan, 'localNumber').message).toBe('Topside lists 123 for Egypt.');
   });
 
+  it('warns about a hotline number that its operator no longer publishes', () => {
+    const plan = { ...SAMPLE_PLAN, hotlineNumber: '+19196848111' };
+
+    expect(findNumberDifference(plan, 'hotlineNumber').message).toMatch(/may be out of date/);
+  });
+
   it('says when the region has no number to compare with', () => {
     const plan = { ...SAMPLE_PLAN, regionCode: 'AQ' };
 

@@ -12,7 +12,7 @@ import { renderQrSvg } from './renderQrSvg';
 import { SHEET_STYLES } from './sheetStyles';
 import { SHEET_PARTIALS, SHEET_TEMPLATE } from './sheetTemplate';
 
-const EQUIPMENT_BOX = { widthMm: 97, heightMm: 8.6, maxFontSizePt: 13 };
+const EQUIPMENT_BOX = { widthMm: 91, heightMm: 8.6, maxFontSizePt: 13 };
 
 // Every field has a box of fixed size, so no text can reach the QR code or add a page.
 // The box of a blank field stays, to be filled in by hand.
@@ -28,13 +28,17 @@ const TEXT_BOXES = {
   kitLocation: EQUIPMENT_BOX,
   aedLocation: EQUIPMENT_BOX,
   nearestChamber: { widthMm: 60, heightMm: 22, maxFontSizePt: 11.5 },
-  evacRoute: { widthMm: 60, heightMm: 34, maxFontSizePt: 11.5 },
+  evacRoute: { widthMm: 60, heightMm: 33, maxFontSizePt: 11.5 },
 } satisfies Record<string, TextBox>;
+
+// A browser would break a link at its punctuation, into more lines than `fitFontSizePt` counts.
+const UNSPACED_RUN = /[!-~]{20}/;
 
 interface FittedField extends TextBox {
   label: string;
   text: string;
   fontSizePt: number;
+  lineBreak: 'auto' | 'anywhere';
 }
 
 function fitField(plan: SheetPlan, fieldName: keyof typeof TEXT_BOXES): FittedField {
@@ -45,6 +49,7 @@ function fitField(plan: SheetPlan, fieldName: keyof typeof TEXT_BOXES): FittedFi
     label: PLAN_FIELDS[fieldName].label,
     text,
     fontSizePt: fitFontSizePt(text, box),
+    lineBreak: UNSPACED_RUN.test(text) ? 'anywhere' : 'auto',
   };
 }
 

@@ -31,7 +31,7 @@ export const SHEET_STYLES = `
 .sheet .calls { display: grid; grid-template-columns: 88mm 42mm; gap: 2mm; }
 .sheet .call { padding: 2.2mm 3.2mm 0.4mm; border: 0.8mm solid; border-radius: 4.5mm; }
 .sheet .call h2 { font-size: 11pt; font-weight: 800; white-space: nowrap; }
-.sheet .call .fitted { color: ${palette.text}; }
+.sheet .call .fitted { color: ${palette.text}; word-spacing: 0.07em; }
 .sheet .local { color: ${palette.emergency.text}; }
 .sheet .hotline { grid-column: span 2; color: ${palette.hotline.text}; }
 .sheet .channel { font-size: 38pt; line-height: 17.8mm; }
@@ -40,12 +40,12 @@ export const SHEET_STYLES = `
 .sheet .panel { padding: 0 3.7mm; border: 0.3mm solid ${palette.secondaryText}; border-radius: 4.5mm; }
 .sheet .panel .row { padding: 0.4mm 0; }
 .sheet .panel .row + .row { border-top: 0.2mm solid ${palette.controlBorder}; }
-.sheet h3 { font-size: 10pt; font-weight: 800; }
+.sheet h3 { font-size: 9.5pt; font-weight: 800; white-space: nowrap; }
 .sheet .radio { padding: 0 4mm; }
 .sheet .pill {
   padding: 0.3mm 1.8mm; border: 0.35mm solid; border-radius: 3mm; color: ${palette.emergency.text};
 }
-.sheet .care-column { align-self: flex-start; }
+.sheet .care-column { align-self: flex-start; padding-top: 1.2mm; }
 .sheet .care .fitted { align-items: flex-start; margin-top: 0.8mm; }
 .sheet .care + .care { margin-top: 1mm; padding-top: 1.6mm; border-top: 0.2mm solid ${palette.controlBorder}; }
 

@@ -1,7 +1,7 @@
 // The Mustache template of the A5 sheet. Only the generated QR code is inserted without escaping.
 
 export const SHEET_PARTIALS = {
-  fitted: `<p class="fitted" style="width: {{widthMm}}mm; height: {{heightMm}}mm; font-size: {{fontSizePt}}pt"><bdi>{{text}}</bdi></p>`,
+  fitted: `<p class="fitted" style="width: {{widthMm}}mm; height: {{heightMm}}mm; font-size: {{fontSizePt}}pt; line-break: {{lineBreak}}"><bdi>{{text}}</bdi></p>`,
 };
 
 export const SHEET_TEMPLATE = `

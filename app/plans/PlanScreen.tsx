@@ -1,0 +1,131 @@
+// One plan, read-only, with its actions: use, edit, print, share, duplicate and delete.
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { DeletePlanSheet } from '@/components/plans/DeletePlanSheet';
+import { PlanDetails } from '@/components/plans/PlanDetails';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { PdfFailureNotice } from '@/components/ui/PdfFailureNotice';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { TextLink } from '@/components/ui/TextLink';
+import { usePlan } from '@/src/context/PlansContext';
+import { usePdfExport } from '@/src/hooks/usePdfExport';
+import { usePlanActivation } from '@/src/hooks/usePlanActivation';
+import type { ActionPlan } from '@/src/plans/actionPlan';
+import { createCopyName } from '@/src/plans/createCopyName';
+import { formatRevisionDate } from '@/src/plans/formatPlanField';
+import { createSheetPdf } from '@/src/plans/sheet/createSheetPdf';
+import { spacing } from '@/src/ui/tokens';
+
+export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
+  const plan = usePlan(route.params.planId);
+  if (plan) return <SavedPlan key={plan.id} plan={plan} />;
+  return (
+    <ScreenLayout title="Action plan">
+      <StateMessage
+        icon="trash-outline"
+        tone="neutral"
+        title="Plan deleted"
+        message="Go back to see your other plans."
+      />
+    </ScreenLayout>
+  );
+}
+
+function SavedPlan({ plan }: { plan: ActionPlan }): ReactElement {
+  const navigation = useNavigation();
+  const { isActive, overridingRegion, activatePlan, deactivatePlan } = usePlanActivation(plan);
+  const { printPdf, sharePdf, failure } = usePdfExport(() => createSheetPdf(plan));
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  function editPlan(): void {
+    navigation.navigate('PlanEditor', { source: { mode: 'edit', plan } });
+  }
+
+  function duplicatePlan(): void {
+    const copy = { ...plan, name: createCopyName(plan.name) };
+    navigation.navigate('PlanEditor', { source: { mode: 'duplicate', plan: copy } });
+  }
+
+  // "Stop using" is not in the footer, where the second tap of a double tap would land on it.
+  const activeNotice = overridingRegion ? (
+    <Notice message={`The call buttons use ${overridingRegion.name}, the region that you chose.`}>
+      <TextLink label="Use this plan's numbers" onPress={activatePlan} />
+    </Notice>
+  ) : (
+    <Notice
+      isAnnounced
+      tone="success"
+      title="In use"
+      message="Its numbers are on the call buttons."
+    />
+  );
+
+  return (
+    <ScreenLayout
+      eyebrow="Action plan"
+      title={plan.name}
+      titleAccessory={
+        <IconButton icon="create-outline" accessibilityLabel="Edit plan" onPress={editPlan} />
+      }
+      footer={
+        isActive ? (
+          activeNotice
+        ) : (
+          <ActionButton label="Use this plan" icon="checkmark" onPress={activatePlan} />
+        )
+      }
+      sheet={
+        isDeleting && (
+          <DeletePlanSheet
+            plan={plan}
+            onDeleted={navigation.goBack}
+            onCancel={() => setIsDeleting(false)}
+          />
+        )
+      }
+    >
+      <ButtonRow>
+        <ActionButton
+          label="Print A5"
+          icon="print-outline"
+          appearance="outline"
+          onPress={printPdf}
+        />
+        <ActionButton
+          label="Share"
+          accessibilityLabel="Share PDF"
+          icon="share-outline"
+          appearance="outline"
+          onPress={sharePdf}
+        />
+      </ButtonRow>
+      {failure && <PdfFailureNotice failure={failure} />}
+      <PlanDetails plan={plan} />
+      <AppText variant="caption" color="secondaryText" isCentered style={styles.revision}>
+        Revised {formatRevisionDate(plan.updatedAt)}
+      </AppText>
+      {isActive && (
+        <ActionButton label="Stop using this plan" appearance="outline" onPress={deactivatePlan} />
+      )}
+      <ButtonRow>
+        <ActionButton label="Duplicate" appearance="outline" onPress={duplicatePlan} />
+        <ActionButton
+          label="Delete plan"
+          appearance="outline"
+          tone="emergency"
+          onPress={() => setIsDeleting(true)}
+        />
+      </ButtonRow>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ revision: { marginVertical: spacing.sm } });

@@ -1,0 +1,122 @@
+// Action plans, scanning and "Before you leave".
+import { test } from '@playwright/test';
+
+import {
+  captureScreen,
+  changeScenario,
+  enterText,
+  openPreview,
+  openTab,
+  pressControl,
+} from '@/e2e/support/preview';
+
+async function captureWithText(page, name, text) {
+  await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+test('scanning and using a plan', async ({ page }) => {
+  await openPreview(page, { pdf: 'storage-full' });
+  await openTab(page, 'Plans');
+  await captureWithText(page, 'plans-empty', 'No plans yet');
+
+  await pressControl(page, 'Scan sheet');
+  await captureWithText(page, 'scan', 'Point at the sheet');
+  await pressControl(page, 'Menu', 'radio');
+  await captureScreen(page, 'scan-not-a-sheet');
+  await pressControl(page, 'Newer', 'radio');
+  await captureScreen(page, 'scan-newer-version');
+  await pressControl(page, 'Damaged', 'radio');
+  await captureScreen(page, 'scan-damaged');
+  await pressControl(page, 'Camera fails', 'radio');
+  await captureScreen(page, 'scan-unavailable');
+  await pressControl(page, 'Try again');
+
+  await pressControl(page, 'Own hotline', 'radio');
+  await captureWithText(page, 'plan-review-differs', 'Check 1 number');
+  await captureWithText(page, 'plan-review-number', 'Use +39');
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'plan-discard');
+  await pressControl(page, 'Discard');
+
+  await pressControl(page, 'Scan sheet');
+  await pressControl(page, 'Sheet', 'radio');
+  await captureWithText(page, 'plan-review', 'Sheet scanned');
+  await pressControl(page, 'Save plan');
+  await captureWithText(page, 'plan', 'Use this plan');
+  await pressControl(page, 'Use this plan');
+  await captureScreen(page, 'plan-in-use');
+  await pressControl(page, 'Share PDF');
+  await captureWithText(page, 'plan-pdf-failed', 'The PDF failed');
+  await captureWithText(page, 'plan-end', 'Delete plan');
+  await pressControl(page, 'Delete plan');
+  await captureScreen(page, 'plan-delete');
+  await pressControl(page, 'Cancel');
+
+  await pressControl(page, 'Duplicate');
+  await enterText(page, 'Plan name', 'Southern wrecks and offshore liveaboard');
+  await enterText(page, 'Boat or site', 'MY Sea Serpent');
+  await pressControl(page, 'Save plan');
+  await page.getByText('Use this plan').waitFor();
+  await pressControl(page, 'Back');
+  await captureWithText(page, 'plans', 'Your plans');
+});
+
+test('plan editor', async ({ page }) => {
+  await openPreview(page, { camera: 'denied' });
+  await openTab(page, 'Plans');
+  await pressControl(page, 'Scan sheet');
+  await captureWithText(page, 'scan-denied', 'Allow the camera');
+
+  await pressControl(page, 'Type it in');
+  await captureWithText(page, 'plan-editor', 'Where you dive');
+  await enterText(page, 'Plan name', 'Southern wrecks and offshore reefs by liveaboard');
+  await pressControl(page, 'Save plan');
+  await captureWithText(page, 'plan-editor-errors', 'Shorten this');
+  await pressControl(page, 'Region, Choose a region');
+  await enterText(page, 'Search regions', 'au');
+  await captureScreen(page, 'plan-region');
+  await pressControl(page, 'Australia');
+
+  await enterText(page, 'Plan name', 'House reef');
+  await enterText(page, 'Boat or site', 'Navy pier');
+  await changeScenario(page, 'storage', 'full');
+  await pressControl(page, 'Save plan');
+  await page.getByText('Plan not saved').waitFor();
+  await captureWithText(page, 'plan-editor-storage-full', 'Evacuation route');
+});
+
+test('plans while the database opens', async ({ page }) => {
+  await openPreview(page, { storage: 'never-opens' });
+  await openTab(page, 'Plans');
+  await captureScreen(page, 'plans-loading');
+});
+
+test('before you leave', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Plans');
+  await pressControl(page, /^Before you leave/);
+  await captureWithText(page, 'before-you-leave', 'GPS position');
+
+  await pressControl(page, 'Use my location');
+  await pressControl(page, 'Scan sheet');
+  await pressControl(page, 'Sheet', 'radio');
+  await pressControl(page, 'Save plan');
+  await pressControl(page, 'Use this plan');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Test sound');
+  await pressControl(page, 'Test torch');
+  await captureWithText(page, 'before-you-leave-testing', 'I heard it');
+  await pressControl(page, 'I heard it');
+  await pressControl(page, 'It is on');
+  await captureWithText(page, 'before-you-leave-ready', 'GPS position');
+});
+
+test('before you leave, with permissions denied', async ({ page }) => {
+  await openPreview(page, { location: 'denied', torch: 'denied' });
+  await openTab(page, 'Plans');
+  await pressControl(page, /^Before you leave/);
+  await captureWithText(page, 'before-you-leave-location-denied', 'GPS position');
+  await pressControl(page, 'Test torch');
+  await captureWithText(page, 'before-you-leave-torch-denied', 'Open settings');
+});
