@@ -1,6 +1,6 @@
 // The call bar on every screen but Home: two buttons side by side, and where the numbers are from.
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -17,10 +17,8 @@ import { radius, spacing, touchTarget, typography } from '@/src/ui/tokens';
 import { CallPressTarget } from './CallPressTarget';
 import { OriginLine } from './OriginLine';
 import { PhoneNumberText } from './PhoneNumberText';
+import { useBarMetrics } from './useBarMetrics';
 
-// The bar does not scroll, so unlimited growth would leave no room for the screen.
-const MAX_FONT_SCALE = 1.2;
-const MIN_WIDTH_FOR_ICONS = 360;
 const CAVEAT_TEXTS = { unconfirmed: 'unconfirmed', missing: 'may not work' };
 
 export function CompactCallButtons(): ReactElement {
@@ -35,7 +33,7 @@ export function CompactCallButtons(): ReactElement {
         />
         <CompactCallButton target={getHotlineTarget(callNumbers)} />
       </View>
-      <OriginLine maxFontScale={MAX_FONT_SCALE} />
+      <OriginLine />
     </View>
   );
 }
@@ -47,18 +45,21 @@ function CompactCallButton({
   target: CallTarget;
   caveat?: string;
 }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { maxFontScale, isWide } = useBarMetrics();
   const backgroundColor = usePalette()[target.kind].fill;
-  const hasRoomForIcon = width >= MIN_WIDTH_FOR_ICONS * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <CallPressTarget
       target={target}
       accessibilityHint={caveat}
-      style={[styles.button, { backgroundColor }]}
+      style={[
+        styles.button,
+        target.kind === 'hotline' && styles.hotlineButton,
+        { backgroundColor },
+      ]}
     >
-      {hasRoomForIcon && <Icon name="call" color="onFill" />}
+      {isWide && <Icon name="call" color="onFill" />}
       <View style={styles.labels}>
-        <AppText variant="small" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="small" color="onFill" maxFontSizeMultiplier={maxFontScale}>
           {target.label}
         </AppText>
         <View style={styles.numberRow}>
@@ -66,11 +67,11 @@ function CompactCallButton({
             phoneNumber={target.number}
             variant={isShortCode(target.number) ? 'button' : 'label'}
             color="onFill"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.number}
           />
           {caveat && (
-            <AppText variant="small" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="small" color="onFill" maxFontSizeMultiplier={maxFontScale}>
               {caveat}
             </AppText>
           )}
@@ -95,6 +96,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.button,
   },
+  // The hotline has the long number, so the other button's label wraps first.
+  hotlineButton: { flexShrink: 0, maxWidth: '58%' },
   labels: { flexShrink: 1 },
   numberRow: {
     flexDirection: 'row',

@@ -12,9 +12,11 @@ import { createThemedStyles } from '@/src/hooks/usePalette';
 import { spacing } from '@/src/ui/tokens';
 
 import { PhoneNumberText } from './PhoneNumberText';
+import { useBarMetrics } from './useBarMetrics';
 
 export function DialFailurePanel(): ReactElement | null {
   const styles = useStyles();
+  const { maxFontScale } = useBarMetrics();
   const { failedTarget, dismissFailure } = useDialer();
   useAnnouncement(
     failedTarget && `The call did not start. Dial ${failedTarget.number} on any phone.`,
@@ -25,10 +27,10 @@ export function DialFailurePanel(): ReactElement | null {
     <CardContainer style={styles.panel}>
       <View style={styles.titleRow}>
         <View style={styles.labels}>
-          <AppText variant="bodyStrong" color="emergency" maxFontSizeMultiplier={1.2}>
+          <AppText variant="bodyStrong" color="emergency" maxFontSizeMultiplier={maxFontScale}>
             The call did not start
           </AppText>
-          <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+          <AppText variant="caption" maxFontSizeMultiplier={maxFontScale}>
             Dial this on any phone:
           </AppText>
         </View>
@@ -37,7 +39,7 @@ export function DialFailurePanel(): ReactElement | null {
       <PhoneNumberText
         phoneNumber={failedTarget.number}
         selectable
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={maxFontScale}
         variant={isShortCode(failedTarget.number) ? 'display' : 'title'}
       />
     </CardContainer>

@@ -20,20 +20,22 @@ import { iconSize, radius, spacing, type TextVariant } from '@/src/ui/tokens';
 
 import { CallPressTarget } from './CallPressTarget';
 import { PhoneNumberText } from './PhoneNumberText';
+import { useBarMetrics } from './useBarMetrics';
 
-// These buttons do not scroll, so a small window or large text gets the dense layout.
-const MAX_FONT_SCALE = 1.25;
-const MIN_SPACIOUS_WIDTH = 360;
-const MIN_SPACIOUS_HEIGHT = 740;
+// Below this, at the normal text size, the full title wraps beside Settings.
+const MIN_WIDTH_FOR_FULL_TITLE = 300;
 
 export function FullCallButtons(): ReactElement {
   const navigation = useNavigation();
   const { callNumbers } = useCallNumbers();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <>
       <TitleBar
         eyebrow="Topside"
-        title="Call for help first"
+        title={
+          width / fontScale >= MIN_WIDTH_FOR_FULL_TITLE ? 'Call for help first' : 'Call for help'
+        }
         accessory={
           <IconButton
             icon="settings-outline"
@@ -68,11 +70,9 @@ function FullCallButton({
 }): ReactElement {
   const styles = useStyles();
   const { fill } = usePalette()[target.kind];
-  const { width, height, fontScale } = useWindowDimensions();
-  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
-  const isDense =
-    width < MIN_SPACIOUS_WIDTH * textScale || height < MIN_SPACIOUS_HEIGHT * textScale;
-  const textProps = { color: 'onFill', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+  const { maxFontScale, isWide, isTall } = useBarMetrics();
+  const isDense = !isWide || !isTall;
+  const textProps = { color: 'onFill', maxFontSizeMultiplier: maxFontScale } as const;
   return (
     <CallPressTarget
       target={target}

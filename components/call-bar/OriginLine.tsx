@@ -12,9 +12,12 @@ import { useNow } from '@/src/hooks/useNow';
 import { useNumberOrigin } from '@/src/hooks/useNumberOrigin';
 import { spacing, touchTarget } from '@/src/ui/tokens';
 
+import { useBarMetrics } from './useBarMetrics';
+
 const VISIBLE_HEIGHT = 26;
 
-export function OriginLine({ maxFontScale }: { maxFontScale: number }): ReactElement {
+export function OriginLine(): ReactElement {
+  const { maxFontScale } = useBarMetrics();
   const navigation = useNavigation();
   const { callNumbers, fixArea } = useCallNumbers();
   const origin = useNumberOrigin();

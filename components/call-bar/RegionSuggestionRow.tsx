@@ -17,8 +17,7 @@ import { createThemedStyles } from '@/src/hooks/usePalette';
 import { radius, spacing } from '@/src/ui/tokens';
 
 import { CallPressTarget } from './CallPressTarget';
-
-const MAX_FONT_SCALE = 1.2;
+import { useBarMetrics } from './useBarMetrics';
 
 export function RegionSuggestionRow({ isFullSize }: { isFullSize: boolean }): ReactElement | null {
   const { callNumbers, fixArea } = useCallNumbers();
@@ -30,6 +29,7 @@ export function RegionSuggestionRow({ isFullSize }: { isFullSize: boolean }): Re
 
 function SuggestionControls({ reason, region }: RegionSuggestion): ReactElement {
   const styles = useStyles();
+  const { maxFontScale } = useBarMetrics();
   const [, setOverrideRegionCode] = useSetting(REGION_OVERRIDE_SETTING);
   const hasPlan = useActivePlan() !== null;
   const target = getRegionTarget(region);
@@ -46,10 +46,10 @@ function SuggestionControls({ reason, region }: RegionSuggestion): ReactElement 
       <CallPressTarget target={target} accessibilityHint={message} style={styles.callTarget}>
         <Icon name="call" color="warning" />
         <View style={styles.labels}>
-          <AppText variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="small" maxFontSizeMultiplier={maxFontScale}>
             {message}
           </AppText>
-          <AppText variant="label" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="label" color="warning" maxFontSizeMultiplier={maxFontScale}>
             Call {formatPhoneNumber(target.number)}
           </AppText>
         </View>
@@ -59,7 +59,7 @@ function SuggestionControls({ reason, region }: RegionSuggestion): ReactElement 
         onPress={switchRegion}
         style={styles.switchButton}
       >
-        <AppText variant="label" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="label" color="warning" maxFontSizeMultiplier={maxFontScale}>
           Switch
         </AppText>
       </PressTarget>

@@ -11,6 +11,9 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { createThemedStyles } from '@/src/hooks/usePalette';
 import { spacing } from '@/src/ui/tokens';
 
+// The whole button must stay in view under the call buttons.
+const MAX_FONT_SCALE = 1.3;
+
 export function NotRespondingButton(): ReactElement {
   const styles = useStyles();
   const { card } = useCardStyles();
@@ -24,10 +27,10 @@ export function NotRespondingButton(): ReactElement {
     >
       <IconTile icon="pulse" tone="emergency" />
       <View style={styles.labels}>
-        <AppText variant="heading" color="emergency" maxFontSizeMultiplier={1.3}>
+        <AppText variant="heading" color="emergency" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           Not responding?
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           Check breathing, start CPR
         </AppText>
       </View>
