@@ -1,5 +1,6 @@
 // Location stand-in: reports a chosen position, and refuses or withholds it on request.
 import { createScenario, type Scenario } from '@/dev/scenario';
+import { standInNotice } from '@/dev/standInNotice';
 import type { LocationAccess, LocationService } from '@/src/services/LocationService';
 import { MS_PER_MINUTE } from '@/src/time/timestamp';
 
@@ -49,6 +50,8 @@ export function createFakeLocationService(): LocationService & { scenarios: Scen
       if (['not-asked', 'denied-once'].includes(access.getState())) access.setState('granted');
       return getAccess();
     },
+    openServiceSettings: async () =>
+      standInNotice.setState('A phone would open its location settings now.'),
     async watchPosition(onFix) {
       function reportFix(): void {
         const sample = POSITIONS[position.getState()];

@@ -1,5 +1,6 @@
 // The script's details as labelled values, for the incident report.
 import type { DepthUnit } from '@/src/dives/depthUnit';
+import { formatPhoneNumber } from '@/src/emergencyNumbers/formatPhoneNumber';
 import type { Incident } from '@/src/incident/incident';
 
 import { formatAge, formatDiveProfile } from './casualtyLines';
@@ -15,7 +16,7 @@ interface CasualtyFact {
 /** Times are in the zone in which the incident started. */
 export function listCasualtyFacts(incident: Incident, depthUnit: DepthUnit): CasualtyFact[] {
   const { details, diverInvolved, startedAt } = incident;
-  const { lastDive = {} } = details;
+  const { lastDive = {}, callbackNumber, callerName } = details;
 
   function formatTime(epochMs: number | undefined): string | null {
     return epochMs === undefined ? null : formatTimeOfDay(epochMs, startedAt);
@@ -40,6 +41,9 @@ export function listCasualtyFacts(incident: Incident, depthUnit: DepthUnit): Cas
     { label: 'Age', value: formatAge(details.ageYears) },
     { label: 'Medical history', value: details.medicalHistory ?? null },
     { label: 'Allergies', value: details.allergies ?? null },
-    { label: 'Caller', value: joinValues([details.callerName, details.callbackNumber]) },
+    {
+      label: 'Callback number',
+      value: callbackNumber ? joinValues([formatPhoneNumber(callbackNumber), callerName]) : null,
+    },
   ];
 }

@@ -18,6 +18,7 @@ export interface LocationState {
 }
 
 const SEARCH_TIMEOUT_MS = 20_000;
+const SERVICES_POLL_INTERVAL_MS = 5000;
 
 export function useLiveFix(): LocationState {
   const { location } = useServices();
@@ -47,6 +48,13 @@ export function useLiveFix(): LocationState {
     });
     return () => subscription.remove();
   }, [location, startSearch]);
+
+  useEffect(() => {
+    if (search?.access !== 'servicesOff') return;
+    // Android's quick settings switch location on without a change of app state.
+    const timer = setTimeout(() => startSearch(location.getAccess()), SERVICES_POLL_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [location, search, startSearch]);
 
   useEffect(() => {
     if (search?.access !== 'granted') return;

@@ -14,12 +14,11 @@ export interface LocationProblem {
 }
 
 export function useLocationProblem(): LocationProblem | null {
-  const { openSystemSettings } = useServices();
+  const { location, openSystemSettings } = useServices();
   const { access, fix, hasTimedOut, requestLocation } = useLocation();
   const nowMs = useNow().epochMs;
   if (isReliable(fix, nowMs)) return null;
 
-  const settingsAction = { label: 'Turn on location', onPress: openSystemSettings };
   switch (access) {
     case 'undetermined':
     case 'denied':
@@ -34,14 +33,14 @@ export function useLocationProblem(): LocationProblem | null {
         title: 'Location is not allowed',
         message: 'Allow it for Topside in the phone’s settings, or type where you are.',
         isAccessMissing: true,
-        action: settingsAction,
+        action: { label: 'Allow location', onPress: openSystemSettings },
       };
     case 'servicesOff':
       return {
         title: 'Location is switched off',
         message: 'Switch it on in the phone’s settings, or type where you are.',
         isAccessMissing: true,
-        action: settingsAction,
+        action: { label: 'Turn on location', onPress: () => location.openServiceSettings() },
       };
   }
 

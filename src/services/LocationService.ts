@@ -8,6 +8,8 @@ export interface LocationService {
   /** Never shows a dialog. */
   getAccess(): Promise<LocationAccess>;
   requestAccess(): Promise<LocationAccess>;
+  /** Opens the system settings as close as possible to the phone-wide location switch. */
+  openServiceSettings(): Promise<void>;
   /** Reports the last known fix, then live ones. Resolves to the function that stops it. */
   watchPosition(onFix: (fix: PositionFix) => void): Promise<() => void>;
 }

@@ -1,5 +1,7 @@
 // Reads the position through expo-location, in the foreground only.
+import { openSettings, sendIntent } from 'expo-linking';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { PositionFix } from '@/src/location/positionFix';
 import type { LocationAccess, LocationService } from '@/src/services/LocationService';
@@ -36,6 +38,10 @@ export function createDeviceLocationService(): LocationService {
   return {
     getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),
     requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),
+    openServiceSettings: () =>
+      Platform.OS === 'android'
+        ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : openSettings(),
 
     async watchPosition(onFix) {
       let hasLiveFix = false;

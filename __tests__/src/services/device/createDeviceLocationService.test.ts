@@ -1,7 +1,10 @@
+import { openSettings, sendIntent } from 'expo-linking';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { createDeviceLocationService } from '@/src/services/device/createDeviceLocationService';
 
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: jest.fn(),
@@ -55,6 +58,12 @@ describe('createDeviceLocationService', () => {
     Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
     expect(await service.requestAccess()).toBe('servicesOff');
+  });
+
+  it('opens the location settings in the way that the platform allows', async () => {
+    await service.openServiceSettings();
+
+    expect(Platform.select({ android: sendIntent, ios: openSettings })).toHaveBeenCalled();
   });
 
   it('asks for GPS without a settings dialog', async () => {
