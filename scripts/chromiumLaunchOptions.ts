@@ -25,5 +25,7 @@ export const chromiumLaunchOptions: LaunchOptions = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    // Hinting widens small text, so lines would wrap earlier than on a phone.
+    '--font-render-hinting=none',
   ],
 };

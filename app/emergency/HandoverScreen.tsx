@@ -22,8 +22,8 @@ export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactElement
   return (
     <ScreenLayout eyebrow="Handover" title={getCasualtyName(incident)}>
       <AppText color="secondaryText">{`Started ${formatTimeAndDate(startedAt)}. All times are ${formatUtcOffset(startedAt.utcOffsetMinutes)}.`}</AppText>
-      <FactCard group={casualty} isLargeText />
-      <FactCard group={care} isLargeText />
+      <FactCard group={casualty} isEnlarged />
+      <FactCard group={care} isEnlarged />
     </ScreenLayout>
   );
 }

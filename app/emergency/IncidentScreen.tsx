@@ -93,7 +93,7 @@ function OpenIncident({ incident }: { incident: Incident }): ReactElement {
       <NavigationRow
         icon="person-outline"
         title="Edit casualty"
-        subtitle="Name, and whether they were diving"
+        subtitle="Name, and diver or not"
         onPress={() => setSheetName('casualty')}
       />
       {incident.diverInvolved !== false && (

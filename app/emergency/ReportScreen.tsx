@@ -14,6 +14,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { PdfFailureNotice } from '@/components/ui/PdfFailureNotice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { countMissingDetails } from '@/src/callScript/countMissingDetails';
 import { useIncident } from '@/src/context/IncidentContext';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
 import { useReportExport } from '@/src/hooks/useReportExport';
@@ -63,10 +64,18 @@ function IncidentReport({ incident }: { incident: Incident }): ReactElement {
       <NavigationRow
         icon="expand-outline"
         title="Show the doctor"
-        subtitle="Large text, when nothing can be sent"
+        subtitle="The summary in large text"
         onPress={() => navigation.navigate('Handover', { incidentId: incident.id })}
       />
       <FactCard group={casualty} />
+      {!incident.closedAt && countMissingDetails(incident) > 0 && (
+        <ActionButton
+          label="Add the missing details"
+          icon="add"
+          appearance="tint"
+          onPress={() => navigation.navigate('CallScript')}
+        />
+      )}
       <FactCard group={care} />
       <Timeline incident={incident} />
       {incident.plan && (

@@ -26,7 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         icon="checkmark-done"
         tone="success"
         title="Before you leave"
-        subtitle="Check numbers, GPS, sound and torch"
+        subtitle="Numbers, GPS, sound and torch"
         onPress={() => navigation.navigate('BeforeYouLeave')}
       />
       <RegionSetting />

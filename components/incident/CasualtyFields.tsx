@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { TextField } from '@/components/ui/TextField';
+import { TileGrid } from '@/components/ui/TileGrid';
 
 interface CasualtyFieldsProps {
   diverInvolved: boolean | null;
@@ -12,11 +13,6 @@ interface CasualtyFieldsProps {
   labelText: string;
   onChangeLabelText: (labelText: string) => void;
 }
-
-const DIVER_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
 
 export function CasualtyFields({
   diverInvolved,
@@ -32,12 +28,20 @@ export function CasualtyFields({
           Choose Yes if the person who is hurt or ill has been diving. It changes what you say on
           the call.
         </AppText>
-        <SegmentedControl
-          accessibilityLabel="Diver involved?"
-          options={DIVER_OPTIONS}
-          value={diverInvolved}
-          onChange={onChangeDiverInvolved}
-        />
+        <TileGrid columnCount={2}>
+          <ChoiceChip
+            role="radio"
+            label="Yes"
+            isSelected={diverInvolved === true}
+            onPress={() => onChangeDiverInvolved(true)}
+          />
+          <ChoiceChip
+            role="radio"
+            label="No"
+            isSelected={diverInvolved === false}
+            onPress={() => onChangeDiverInvolved(false)}
+          />
+        </TileGrid>
       </CardContainer>
       <CardContainer>
         <TextField

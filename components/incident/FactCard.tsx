@@ -1,4 +1,4 @@
-// A titled card of labelled values. A value with no lines reads "Not recorded".
+// A titled card of labelled values. Those that were not recorded are named together at its foot.
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,59 +6,76 @@ import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { createThemedStyles } from '@/src/hooks/usePalette';
-import { type FactGroup, NOT_RECORDED } from '@/src/report/facts';
+import { type Fact, type FactGroup, NOT_RECORDED } from '@/src/report/facts';
 import { spacing } from '@/src/ui/tokens';
 
 interface FactCardProps {
   group: FactGroup;
-  isLargeText?: boolean;
+  isEnlarged?: boolean;
 }
 
-export function FactCard({ group, isLargeText = false }: FactCardProps): ReactElement | null {
+export function FactCard({
+  group: { title, facts },
+  isEnlarged = false,
+}: FactCardProps): ReactElement | null {
   const styles = useStyles();
-  const isStacked = useIsLargeText() || isLargeText;
-  if (group.facts.length === 0) return null;
+  if (facts.length === 0) return null;
 
+  const recordedFacts = facts.filter(({ lines }) => lines.length > 0);
+  const missingLabels = facts.filter(({ lines }) => lines.length === 0).map(({ label }) => label);
   return (
     <CardContainer style={styles.card}>
       <AppText role="heading" variant="eyebrow" color="secondaryText">
-        {group.title}
+        {title}
       </AppText>
-      {group.facts.map(({ label, lines, isAlert }, factIndex) => (
-        <View key={factIndex} accessible style={[styles.fact, !isStacked && styles.inlineFact]}>
-          <AppText
-            variant={isLargeText ? 'body' : 'caption'}
-            color="secondaryText"
-            style={!isStacked && styles.inlineLabel}
-          >
-            {label}
-          </AppText>
-          <View style={[styles.lines, !isStacked && styles.inlineLines]}>
-            {lines.length === 0 && (
-              <AppText variant={isLargeText ? 'readAloud' : 'body'} color="secondaryText">
-                {NOT_RECORDED}
-              </AppText>
-            )}
-            {lines.map((line, lineIndex) => (
-              <AppText
-                key={lineIndex}
-                variant={isLargeText ? 'instruction' : 'bodyStrong'}
-                color={isAlert ? 'emergency' : 'text'}
-              >
-                {line}
-              </AppText>
-            ))}
-          </View>
-        </View>
+      {recordedFacts.map((fact) => (
+        <FactRow key={fact.label} fact={fact} isEnlarged={isEnlarged} />
       ))}
+      {missingLabels.length > 0 && (
+        <View accessible style={styles.row}>
+          <AppText variant={isEnlarged ? 'bodyStrong' : 'label'} color="secondaryText">
+            {NOT_RECORDED}
+          </AppText>
+          <AppText variant={isEnlarged ? 'bodyLarge' : 'caption'} color="secondaryText">
+            {missingLabels.join(' · ')}
+          </AppText>
+        </View>
+      )}
     </CardContainer>
+  );
+}
+
+function FactRow({ fact, isEnlarged }: { fact: Fact; isEnlarged: boolean }): ReactElement {
+  const styles = useStyles();
+  const isInline = !useIsLargeText() && !isEnlarged;
+  return (
+    <View accessible style={[styles.row, isInline && styles.inlineRow]}>
+      <AppText
+        variant={isEnlarged ? 'body' : 'caption'}
+        color="secondaryText"
+        style={isInline && styles.inlineLabel}
+      >
+        {fact.label}
+      </AppText>
+      <View style={[styles.lines, isInline && styles.inlineLines]}>
+        {fact.lines.map((line, lineIndex) => (
+          <AppText
+            key={lineIndex}
+            variant={isEnlarged ? 'instruction' : 'bodyStrong'}
+            color={fact.isAlert ? 'emergency' : 'text'}
+          >
+            {line}
+          </AppText>
+        ))}
+      </View>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   card: { gap: spacing.sm },
-  fact: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: palette.border },
-  inlineFact: { flexDirection: 'row', gap: spacing.md },
+  row: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: palette.border },
+  inlineRow: { flexDirection: 'row', gap: spacing.md },
   inlineLabel: { width: '32%', paddingTop: spacing.xxs },
   lines: { gap: spacing.xs },
   inlineLines: { flex: 1 },

@@ -1,9 +1,9 @@
 // An on/off setting. The whole row is the target, and the switch only shows the state.
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { usePalette } from '@/src/hooks/usePalette';
-import { spacing } from '@/src/ui/tokens';
+import { createThemedStyles } from '@/src/hooks/usePalette';
+import { radius, spacing } from '@/src/ui/tokens';
 
 import { AppText } from './AppText';
 import { PressTarget } from './PressTarget';
@@ -16,7 +16,7 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ label, value, onChange, description }: SwitchRowProps): ReactElement {
-  const palette = usePalette();
+  const styles = useStyles();
   return (
     <PressTarget
       role="switch"
@@ -34,19 +34,27 @@ export function SwitchRow({ label, value, onChange, description }: SwitchRowProp
           </AppText>
         ) : null}
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={palette.onFill}
-          trackColor={{ false: palette.controlBorder, true: palette.primary.fill }}
-        />
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <View style={styles.thumb} />
       </View>
     </PressTarget>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
-});
+  track: {
+    width: 52,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: palette.controlBorder,
+  },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: palette.primary.fill },
+  thumb: {
+    width: spacing.xl,
+    height: spacing.xl,
+    borderRadius: radius.pill,
+    backgroundColor: palette.onFill,
+  },
+}));

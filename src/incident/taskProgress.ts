@@ -13,7 +13,7 @@ export function describeCalls(incident: Incident): {
 
   const latestTimeByNumber = new Map(calls.map((call) => [call.text, call.at]));
   const lines = [...latestTimeByNumber].map(
-    ([number, at]) => `${number}, dialled at ${formatClockTime(at)}`,
+    ([number, at]) => `Dialled ${formatClockTime(at)}: ${number}`,
   );
   if (!isEmergencyNumberDialled) lines.push('Emergency number not dialled yet');
   return { isEmergencyNumberDialled, summary: lines.join('\n') };

@@ -57,7 +57,9 @@ describe('the open incident', () => {
 
   it('still asks for the emergency number after the hotline was dialled', async () => {
     await pressControl(/^Call dive hotline/);
-    expect(screen.getByText(/dialled at 14:32\s+Emergency number not dialled yet/)).toBeVisible();
+    expect(
+      screen.getByText(/Dialled 14:32: Dive hotline.*\s+Emergency number not dialled yet/),
+    ).toBeVisible();
   });
 
   it('times the oxygen from one tap', async () => {
