@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 
 import { openTab, pressControl, renderApp } from '@/__tests__/support/renderApp';
 
-async function openCarbonMonoxideStep(stepNumber) {
+async function openStep(stepNumber) {
   await renderApp();
   await openTab('First aid');
-  await pressControl(/^Carbon monoxide/);
+  await pressControl(/^Fluid in the lungs/);
   await pressControl(new RegExp(`^Step ${stepNumber}:`));
 }
 
@@ -15,14 +15,14 @@ function listSourceChipLabels() {
 }
 
 it('shows "Unsourced" on a step with no sources', async () => {
-  await openCarbonMonoxideStep(2);
+  await openStep(1);
 
   expect(screen.getByText('Unsourced')).toBeVisible();
   expect(listSourceChipLabels()).toEqual([]);
 });
 
 it('lists both sources of a step with their years', async () => {
-  await openCarbonMonoxideStep(3);
+  await openStep(3);
 
-  expect(listSourceChipLabels()).toEqual(['Source: IFRC, 2025', 'Source: DAN, 2021']);
+  expect(listSourceChipLabels()).toEqual(['Source: St John WA, 2020', 'Source: IFRC, 2025']);
 });

@@ -1,6 +1,6 @@
 // A card, one step at a time.
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { CardEndSheet } from '@/components/first-aid/CardEndSheet';
@@ -29,20 +29,22 @@ export function CardScreen({ navigation, route }: ScreenProps<'Card'>): ReactEle
   const card = getCard(route.params.cardKey);
   const stepIndex = getStepIndex(card, route.params.stepKey);
   const step = card.steps[stepIndex];
+  const isLastStep = stepIndex === card.steps.length - 1;
   const position = formatStepPosition(card, stepIndex);
 
   const { keepAwake } = useServices();
   const incidentStore = useIncidentStore();
-  const [isFinished, setIsFinished] = useState(false);
   const [readAloudStatus, toggleReadAloud] = useReadAloud(formatStepSpeech(card, stepIndex));
   useAnnouncement(readAloudStatus === 'on' ? null : `${position}. ${step.text}`);
-  useEffect(() => navigation.addListener('blur', () => setIsFinished(false)), [navigation]);
   // The rescuer's hands are busy, so the screen must not lock.
   useFocusEffect(useCallback(() => keepAwake.acquireLock(), [keepAwake]));
 
+  const [isFinished, setIsFinished] = useState(false);
+  useFocusEffect(useCallback(() => () => setIsFinished(false), []));
+
   function showNextStep(): void {
-    if (stepIndex === card.steps.length - 1) setIsFinished(true);
-    else navigation.setParams({ stepKey: card.steps[stepIndex + 1].key });
+    setIsFinished(isLastStep);
+    if (!isLastStep) navigation.setParams({ stepKey: card.steps[stepIndex + 1].key });
   }
 
   function markStepDone(): void {
@@ -73,11 +75,12 @@ export function CardScreen({ navigation, route }: ScreenProps<'Card'>): ReactEle
         />
       }
       sheet={
-        isFinished && (
+        isFinished &&
+        isLastStep && (
           <CardEndSheet onShowOverview={showOverview} onClose={() => setIsFinished(false)} />
         )
       }
-      scrollKey={step.key}
+      scrollKey={`${card.key}/${step.key}`}
     >
       {readAloudStatus === 'failed' && (
         <Notice

@@ -29,8 +29,8 @@ export function ReferencesScreen({ navigation, route }: ScreenProps<'References'
         <StateMessage
           icon="help-circle-outline"
           tone="warning"
-          title="No published source"
-          message="This advice is a precaution, or a choice between sources that disagree. None of the sources that Topside cites states it. If a doctor tells you otherwise, follow the doctor."
+          title="Unsourced advice"
+          message="Topside cites no published source for this advice. It is a precaution, or a choice between sources that disagree. If a doctor tells you otherwise, follow the doctor."
         />
       )}
     </ScreenLayout>

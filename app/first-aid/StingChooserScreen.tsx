@@ -61,7 +61,7 @@ export function StingChooserScreen({ navigation }: ScreenProps<'StingChooser'>):
       }
       sheet={isAskingRegion && regionSheet}
     >
-      <Notice message="Treatments differ, so choose the closest match. If in any doubt, call the emergency services." />
+      <Notice message="Treatments differ, so choose the closest match. In any doubt, call for help." />
       <TileGrid columnCount={2}>
         {choices.map((choice) => (
           <StingChoiceTile

@@ -16,7 +16,7 @@ const GUIDES = [
   {
     cardKey: 'decompression-illness',
     title: 'Unwell after a dive',
-    subtitle: 'Decompression illness',
+    subtitle: 'The bends',
     icon: 'body',
   },
   {

@@ -17,14 +17,12 @@ import { usePalette } from '@/src/hooks/usePalette';
 import { useRepeatPressGuard } from '@/src/hooks/useRepeatPressGuard';
 import { radius, spacing, touchTarget } from '@/src/ui/tokens';
 
-import { CARD_ICONS } from './cardIcons';
-
 function resolveLink(link: CardLink): { label: string; icon: IconName; action: NavigationAction } {
   switch (link.kind) {
     case 'card':
       return {
-        label: getCard(link.cardKey).title,
-        icon: CARD_ICONS[link.cardKey],
+        label: link.label ?? getCard(link.cardKey).title,
+        icon: 'medkit-outline',
         // Pushed, so that Back returns to the step that holds the link.
         action: StackActions.push('Card', { cardKey: link.cardKey }),
       };

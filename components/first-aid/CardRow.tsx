@@ -1,15 +1,16 @@
 // A card in a list. It opens the overview, where the signs confirm that it is the right card.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import { Illustration } from '@/components/illustration/Illustration';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import type { Card } from '@/src/cards/types';
-
-import { CARD_ICONS } from './cardIcons';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 
 export function CardRow({ card }: { card: Card }): ReactElement {
   const navigation = useNavigation();
+  const hasThumbnail = !useIsLargeText();
 
   function openOverview(): void {
     Keyboard.dismiss();
@@ -20,8 +21,13 @@ export function CardRow({ card }: { card: Card }): ReactElement {
     <NavigationRow
       title={card.title}
       subtitle={card.subtitle}
-      icon={CARD_ICONS[card.key]}
+      accessory={
+        hasThumbnail ? <Illustration imageRef={card.imageRef} size="thumbnail" /> : undefined
+      }
+      style={hasThumbnail && styles.thumbnailFirst}
       onPress={openOverview}
     />
   );
 }
+
+const styles = StyleSheet.create({ thumbnailFirst: { flexDirection: 'row-reverse' } });

@@ -10,6 +10,8 @@ import { spacing, touchTarget } from '@/src/ui/tokens';
 
 export function CitationChips({ sourceIds }: { sourceIds: readonly string[] }): ReactElement {
   const navigation = useNavigation();
+  // Without the icon, three chips fit on a line.
+  const sourceIcon = sourceIds.length < 3 ? 'book-outline' : undefined;
   return (
     <View style={styles.row}>
       {sourceIds.length === 0 && (
@@ -28,7 +30,7 @@ export function CitationChips({ sourceIds }: { sourceIds: readonly string[] }): 
           onPress={() => navigation.navigate('References', { sourceIds: [source.id] })}
           style={styles.chip}
         >
-          <Badge label={formatSourceLabel(source)} icon="book-outline" />
+          <Badge label={formatSourceLabel(source)} icon={sourceIcon} />
         </PressTarget>
       ))}
     </View>

@@ -5,8 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Illustration } from '@/components/illustration/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
+import { Icon } from '@/components/ui/Icon';
 import type { CardLink, CardStep } from '@/src/cards/types';
 import { useCountdowns } from '@/src/context/CountdownContext';
+import { formatCount } from '@/src/text/formatCount';
 import { spacing } from '@/src/ui/tokens';
 
 import { CardLinkButton } from './CardLinkButton';
@@ -32,12 +34,21 @@ function isLeadingLink({ kind }: CardLink): boolean {
 export function StepContent({ cardKey, step }: StepContentProps): ReactElement {
   const { height } = useWindowDimensions();
   const { links = [] } = step;
+  const warningCount = step.notes.filter(({ kind }) => kind === 'warning').length;
   return (
     <CardContainer>
       <View style={[styles.picture, { maxWidth: height * PICTURE_WIDTH_RATIO }]}>
         <Illustration imageRef={step.imageRef} />
       </View>
       <View style={styles.instruction}>
+        {warningCount > 0 && (
+          <View style={styles.warningCue}>
+            <Icon name="warning" size="small" color="warning" />
+            <AppText variant="eyebrow" color="warning">
+              {formatCount(warningCount, 'warning')} below
+            </AppText>
+          </View>
+        )}
         <AppText role="heading" variant="instruction">
           {step.text}
         </AppText>
@@ -89,5 +100,6 @@ function StepTools({ cardKey, step }: StepContentProps): ReactElement {
 
 const styles = StyleSheet.create({
   picture: { width: '100%', alignSelf: 'center' },
+  warningCue: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   instruction: { gap: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { CardContainer } from '@/components/ui/CardContainer';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import type { CardStep } from '@/src/cards/types';
+import { formatCount } from '@/src/text/formatCount';
 import { formatClockTime, type Timestamp } from '@/src/time/timestamp';
 import { spacing } from '@/src/ui/tokens';
 
@@ -24,6 +25,7 @@ interface StepSummaryProps {
 export function StepSummary({ step, stepNumber, doneAt, onPress }: StepSummaryProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const warnings = step.notes.filter(({ kind }) => kind === 'warning');
+  const detailCount = step.notes.length - warnings.length;
   const status = doneAt
     ? `Step ${stepNumber}, done ${formatClockTime(doneAt)}`
     : `Step ${stepNumber}`;
@@ -47,6 +49,11 @@ export function StepSummary({ step, stepNumber, doneAt, onPress }: StepSummaryPr
             />
           </View>
           <AppText variant="bodyStrong">{step.text}</AppText>
+          {detailCount > 0 && (
+            <AppText variant="caption" color="secondaryText">
+              Open for {formatCount(detailCount, 'detail')}
+            </AppText>
+          )}
         </View>
       </PressTarget>
       <CitationChips sourceIds={step.sourceIds} />

@@ -13,7 +13,7 @@ export interface Statement {
 export type CprAge = 'adult' | 'child' | 'baby';
 
 export type CardLink =
-  | { kind: 'card'; cardKey: string }
+  | { kind: 'card'; cardKey: string; label?: string }
   | { kind: 'step'; stepKey: string; label: string }
   | { kind: 'cpr'; age?: CprAge; withOpeningBreaths?: boolean; requiresBreaths?: boolean }
   | { kind: 'script'; channel: 'phone' | 'radio' }
@@ -71,6 +71,8 @@ export interface Card {
   /** What a bystander would call the problem; shown under the title in lists. */
   subtitle: string;
   category: 'diving' | 'general';
+  /** The thumbnail in lists. */
+  imageRef: string;
   /** Lay words and other spellings. They are searched and never shown. */
   searchTerms: string[];
   signs: Statement[];

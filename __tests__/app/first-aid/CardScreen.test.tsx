@@ -89,7 +89,7 @@ describe('with an incident started from the step', () => {
 describe('links', () => {
   it('returns from a linked card to the step that linked to it', async () => {
     await openStep('decompression-illness', 'oxygen');
-    await pressControl('Giving oxygen');
+    await pressControl('How to give oxygen');
     expect(screen.getByText('Step 1 of 7')).toBeVisible();
 
     await pressControl('Back');

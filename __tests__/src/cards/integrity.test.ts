@@ -65,11 +65,11 @@ describe('catalogue', () => {
     expect(refIds).toEqual([...new Set(refIds)]);
   });
 
-  it('has an illustration file for every step and illustrated note', () => {
-    const imageRefs = steps.flatMap(({ imageRef, notes }) => [
-      imageRef,
-      ...notes.flatMap((note) => note.imageRef ?? []),
-    ]);
+  it('has an illustration file for every card, step and illustrated note', () => {
+    const illustratedNotes = steps
+      .flatMap(({ notes }) => notes)
+      .filter((note) => 'imageRef' in note);
+    const imageRefs = [...cards, ...steps, ...illustratedNotes].map(({ imageRef }) => imageRef);
     expect(imageRefs.filter((name) => !existsSync(`assets/illustrations/${name}.svg`))).toEqual([]);
   });
 });
