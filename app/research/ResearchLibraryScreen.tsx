@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScreenLayout, screenListProps } from '@/components/ui/ScreenLayout';
 import { useLibrary, useResearchStore } from '@/src/context/ResearchContext';
 import { useServices } from '@/src/context/ServicesContext';
+import { useStore } from '@/src/hooks/useStore';
 
 export function ResearchLibraryScreen({
   navigation,
@@ -20,6 +21,7 @@ export function ResearchLibraryScreen({
   const { packSource } = useServices();
   const store = useResearchStore();
   const library = useLibrary();
+  const packState = useStore(store.record, (record) => record.state);
   const [removalState, setRemovalState] = useState<'idle' | 'confirming' | 'failed'>('idle');
 
   async function removePack(): Promise<void> {
@@ -73,7 +75,9 @@ export function ResearchLibraryScreen({
       footer={footer}
       sheet={sheet}
     >
+      {/* A new key scrolls back to the status card when an update starts or ends. */}
       <FlatList
+        key={packState}
         {...screenListProps}
         data={library?.papers}
         keyExtractor={(paper) => paper.reference.id}

@@ -1,4 +1,5 @@
-// The action that the pack's state calls for: Download, Cancel, Retry or Update.
+// The action that the pack's state calls for: Download, Retry or Update. Cancel is elsewhere, so
+// that a double tap cannot start a download and cancel it.
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -6,8 +7,9 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { useResearchStore } from '@/src/context/ResearchContext';
 import { useStore } from '@/src/hooks/useStore';
 
-const START_ACTIONS = {
+const BUTTON_CONTENT = {
   absent: { label: 'Download the library', icon: 'cloud-download-outline' },
+  downloading: { label: 'Downloading', icon: 'cloud-download-outline' },
   failed: { label: 'Retry', icon: 'refresh' },
   ready: { label: 'Update', icon: 'refresh' },
 } as const;
@@ -23,16 +25,11 @@ export function DownloadButton(): ReactElement {
     }
   }
 
-  if (state === 'downloading') {
-    return (
-      <ActionButton
-        label="Cancel"
-        accessibilityLabel="Cancel the download"
-        appearance="outline"
-        onPress={() => store.cancelDownload()}
-      />
-    );
-  }
-  // Returning the promise would keep the button disabled after it has become Cancel.
-  return <ActionButton {...START_ACTIONS[state]} onPress={() => void downloadAndAnnounce()} />;
+  return (
+    <ActionButton
+      {...BUTTON_CONTENT[state]}
+      isDisabled={state === 'downloading'}
+      onPress={downloadAndAnnounce}
+    />
+  );
 }

@@ -42,7 +42,7 @@ export function PackStatusCard(): ReactElement {
     return (
       <StatusCard
         icon="cloud-download"
-        title="Downloading"
+        title="Getting the library"
         message="You can use the rest of the app meanwhile."
         isAnnounced
       >

@@ -3,7 +3,9 @@ import { type ReactElement, useMemo } from 'react';
 
 import { CallTargetRow } from '@/components/call-bar/CallTargetRow';
 import { CardRow } from '@/components/first-aid/CardRow';
+import { StingChooserRow } from '@/components/first-aid/StingChooserRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { isMarineLifeCard } from '@/src/cards/catalogue';
 import { useCallNumbers } from '@/src/context/CallNumbersContext';
 import { getHotlineTarget } from '@/src/emergencyNumbers/callTargets';
 import type { PersonalQuestionKind } from '@/src/research/classifyPersonalQuestion';
@@ -51,6 +53,7 @@ export function PersonalQuestionAdvice({
       <StatusCard {...ADVICE[kind]} isAnnounced />
       <CallTargetRow target={getHotlineTarget(callNumbers)} />
       <SectionLabel>First aid</SectionLabel>
+      {cards.length > 0 && isMarineLifeCard(cards[0]) && <StingChooserRow />}
       {cards.map((card) => (
         <CardRow key={card.key} card={card} />
       ))}

@@ -48,7 +48,13 @@ export function ResearchContent({
     );
   }
   if (answer?.kind === 'quotations') {
-    return <QuotationList quotations={answer.quotations} corrections={answer.corrections} />;
+    return (
+      <QuotationList
+        question={question}
+        quotations={answer.quotations}
+        corrections={answer.corrections}
+      />
+    );
   }
   if (answer?.kind === 'unanswered') {
     return (
