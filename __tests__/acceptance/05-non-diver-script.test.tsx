@@ -1,11 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, pressControl, renderApp } from '@/__tests__/support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  pressControl,
+  renderApp,
+} from '@/__tests__/support/renderApp';
 
 async function openNonDiverScript() {
   const app = await renderApp();
-  await pressControl('Call script');
+  await pressControl('Start incident');
   await pressControl('No', 'radio');
+  await pressControl('Start and see first aid');
+  await openTab('Emergency');
+  await pressControl('Call script');
   return app;
 }
 

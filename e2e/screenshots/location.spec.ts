@@ -96,6 +96,7 @@ test('call script', async ({ page }) => {
   await captureScreen(page, 'script-onset');
   await pressControl(page, '30 min ago');
   await pressControl(page, /Add depth and time/);
+  await captureScreen(page, 'script-dive');
   await enterText(page, 'Deepest point', '2800');
   await enterText(page, 'Time underwater', '46');
   await pressControl(page, 'Save');

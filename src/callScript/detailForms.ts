@@ -16,7 +16,7 @@ import type { TypedField } from './scriptLine';
 
 export type DetailTexts = Record<string, string>;
 
-export interface DetailInput {
+interface DetailInput {
   name: string;
   label: string;
   value: string | number | null | undefined;

@@ -4,7 +4,7 @@ import type { Incident } from '@/src/incident/incident';
 import type { PositionFix } from '@/src/location/positionFix';
 import type { Timestamp } from '@/src/time/timestamp';
 
-export type TimeField = 'onset' | 'surfacing';
+type TimeField = 'onset' | 'surfacing';
 
 export type TypedField =
   | 'age'

@@ -1,5 +1,5 @@
 // Types the bundled emergency-number file and loads it on first use, after the first frame.
-export type Confidence = 'high' | 'medium' | 'low' | 'none';
+type Confidence = 'high' | 'medium' | 'low' | 'none';
 
 export interface HotlineRow {
   id: string;

@@ -13,7 +13,7 @@ import {
 import { resolveRegionCode } from './resolveRegionCode';
 
 /** Each text names the place's region when that is not the position's own. */
-export interface Landmark extends PlaceOffset {
+interface Landmark extends PlaceOffset {
   kmText: string;
   nauticalText: string;
 }
