@@ -33,7 +33,7 @@ export const HOTLINE_GUIDANCE: CallGuidance = {
 export const RADIO_CALLS: Record<RadioCall, RadioCallText> = {
   mayday: {
     label: 'MAYDAY',
-    purpose: 'For danger to life, or suspected decompression illness',
+    purpose: 'Life in danger, or possible decompression illness',
     instruction:
       'Use the distress (DSC) button if there is one, and wait up to 15 seconds. Then hold the talk button and speak slowly.',
     guidance: {
@@ -44,7 +44,7 @@ export const RADIO_CALLS: Record<RadioCall, RadioCallText> = {
   },
   panPan: {
     label: 'PAN-PAN',
-    purpose: 'For a stable person who needs medical advice',
+    purpose: 'A stable person who needs medical advice',
     instruction: 'Hold the talk button and speak slowly.',
     guidance: {
       texts: [
