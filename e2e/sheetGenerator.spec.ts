@@ -132,7 +132,7 @@ test.describe('web page', () => {
     await expect(getField(page, 'localNumber')).toHaveAccessibleDescription(/digits only/);
   });
 
-  test('reports a passed limit while typing', async ({ page }) => {
+  test('reports an exceeded limit while typing', async ({ page }) => {
     await getField(page, 'name').fill('x'.repeat(41));
 
     await expect(page.getByText('41 / 40')).toBeVisible();

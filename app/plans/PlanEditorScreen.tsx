@@ -1,6 +1,6 @@
 // Creates, edits or duplicates a plan, or reviews a scanned one. Saving never puts a plan in use.
 import { type ReactElement, useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
@@ -59,6 +59,11 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
     navigation.navigate('PlanRegion', { regionCode: form.getValues('regionCode') });
   }
 
+  // The form scrolls to an invalid text field by focusing it, but the region row takes no focus.
+  function revealRegionError(errors: FieldErrors): void {
+    if (errors.regionCode && Object.keys(errors).length === 1) openRegionList();
+  }
+
   return (
     <ScreenLayout
       eyebrow={source.mode === 'review' ? 'Scanned, not saved' : 'Action plans'}
@@ -69,7 +74,11 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
           {failureMessage !== null && (
             <Notice isAnnounced tone="emergency" title="Plan not saved" message={failureMessage} />
           )}
-          <ActionButton label="Save plan" icon="checkmark" onPress={form.handleSubmit(savePlan)} />
+          <ActionButton
+            label="Save plan"
+            icon="checkmark"
+            onPress={form.handleSubmit(savePlan, revealRegionError)}
+          />
         </>
       }
     >

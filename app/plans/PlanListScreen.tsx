@@ -65,8 +65,7 @@ export function PlanListScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <NavigationRow
-              icon="shield-checkmark"
-              tone="success"
+              icon="list-circle"
               title="Before you leave"
               subtitle="Check this phone is ready"
               onPress={() => navigation.navigate('BeforeYouLeave')}
@@ -100,7 +99,7 @@ function EmptyListMessage(): ReactElement {
     <StateMessage
       icon="boat-outline"
       title="No plans yet"
-      message="A plan says who to call and where the oxygen is. Scan the boat's sheet, or make your own."
+      message="A plan says who to call and where the oxygen is."
     />
   );
 }

@@ -21,8 +21,16 @@ import { usePlanActivation } from '@/src/hooks/usePlanActivation';
 import type { ActionPlan } from '@/src/plans/actionPlan';
 import { createCopyName } from '@/src/plans/createCopyName';
 import { formatRevisionDate } from '@/src/plans/formatPlanField';
-import { createSheetPdf } from '@/src/plans/sheet/createSheetPdf';
+import type { PdfDocument } from '@/src/services/PdfService';
 import { spacing } from '@/src/ui/tokens';
+
+// Reading a plan in an emergency should not wait for the schema, encoder and template to load.
+function buildSheetPdf(plan: ActionPlan): PdfDocument {
+  const {
+    createSheetPdf,
+  }: typeof import('@/src/plans/sheet/createSheetPdf') = require('@/src/plans/sheet/createSheetPdf');
+  return createSheetPdf(plan);
+}
 
 export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
   const plan = usePlan(route.params.planId);
@@ -42,7 +50,7 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
 function SavedPlan({ plan }: { plan: ActionPlan }): ReactElement {
   const navigation = useNavigation();
   const { isActive, overridingRegion, activatePlan, deactivatePlan } = usePlanActivation(plan);
-  const { printPdf, sharePdf, failure } = usePdfExport(() => createSheetPdf(plan));
+  const { printPdf, sharePdf, failure } = usePdfExport(() => buildSheetPdf(plan));
   const [isDeleting, setIsDeleting] = useState(false);
 
   function editPlan(): void {
@@ -60,12 +68,7 @@ function SavedPlan({ plan }: { plan: ActionPlan }): ReactElement {
       <TextLink label="Use this plan's numbers" onPress={activatePlan} />
     </Notice>
   ) : (
-    <Notice
-      isAnnounced
-      tone="success"
-      title="In use"
-      message="Its numbers are on the call buttons."
-    />
+    <Notice isAnnounced tone="success" message="In use on the call buttons" />
   );
 
   return (

@@ -10,6 +10,7 @@ import { Metric } from '@/components/ui/Metric';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { formatPhoneNumber } from '@/src/emergencyNumbers/formatPhoneNumber';
 import { createThemedStyles } from '@/src/hooks/usePalette';
+import { usePlanActivation } from '@/src/hooks/usePlanActivation';
 import type { ActionPlan } from '@/src/plans/actionPlan';
 import { spacing } from '@/src/ui/tokens';
 
@@ -22,6 +23,7 @@ export function ActivePlanCard({
 }): ReactElement {
   const { card } = useCardStyles();
   const styles = useStyles();
+  const { overridingRegion } = usePlanActivation(plan);
   return (
     <PressTarget
       accessibilityLabel={`${plan.name}, ${plan.siteOrVessel}, in use`}
@@ -42,6 +44,11 @@ export function ActivePlanCard({
         <Metric label="Local" value={formatPhoneNumber(plan.localNumber)} />
         <Metric label="Dive hotline" value={formatPhoneNumber(plan.hotlineNumber)} />
       </View>
+      {overridingRegion && (
+        <AppText variant="caption" color="warning">
+          The call buttons use {overridingRegion.name} instead.
+        </AppText>
+      )}
     </PressTarget>
   );
 }

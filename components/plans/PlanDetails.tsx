@@ -32,7 +32,7 @@ const FIELD_ICONS: Record<PlanFieldName, IconName> = {
 
 const FIELD_CAUTIONS: Partial<Record<PlanFieldName, string>> = {
   nearestChamber: 'Call first.',
-  radioChannel: `A Mayday always goes out on channel ${DISTRESS_CHANNEL}.`,
+  radioChannel: `Mayday is always on channel ${DISTRESS_CHANNEL}.`,
 };
 
 export function PlanDetails({ plan }: { plan: PlanFields }): ReactElement {

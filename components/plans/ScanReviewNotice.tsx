@@ -12,8 +12,8 @@ export function ScanReviewNotice({ plan }: { plan: PlanFields }): ReactElement {
   const differences = NUMBER_FIELD_NAMES.flatMap((fieldName) => {
     const difference = findNumberDifference(plan, fieldName);
     if (!difference) return [];
-    const label = PLAN_FIELDS[fieldName].label.toLowerCase();
-    return `The sheet's ${label} is ${formatPlanField(plan, fieldName)}. ${difference.message}`;
+    const { label } = PLAN_FIELDS[fieldName];
+    return `${label} on the sheet:\n${formatPlanField(plan, fieldName)}\n${difference.message}`;
   });
 
   return differences.length === 0 ? (
@@ -27,7 +27,7 @@ export function ScanReviewNotice({ plan }: { plan: PlanFields }): ReactElement {
     <Notice
       isAnnounced
       title={`Check ${formatCount(differences.length, 'number')} with the crew`}
-      message={differences.join('\n')}
+      message={differences.join('\n\n')}
     />
   );
 }

@@ -67,7 +67,7 @@ export function usePlanCheck(): ReadinessCheck {
   const activePlan = useActivePlan();
   const { plans } = usePlans();
 
-  if (activePlan) return createPassedCheck(`${activePlan.name} · ${activePlan.siteOrVessel}`);
+  if (activePlan) return createPassedCheck(activePlan.name);
   if (plans.length > 0) {
     return createPendingCheck('None of your plans is in use.', {
       label: 'Choose a plan',
@@ -98,7 +98,7 @@ export function usePositionCheck(): ReadinessCheck {
       onPress: openSystemSettings,
     });
   }
-  if (!problem) return createPassedCheck('Found. It works with no signal.');
+  if (!problem) return createPassedCheck('Found, and needs no signal');
   return {
     isReady: false,
     message: problem.message,

@@ -79,7 +79,7 @@ export const PLAN_SECTIONS: { title: string; hint: string; fieldNames: PlanField
   },
   {
     title: 'Radio',
-    hint: 'A Mayday always goes out on channel 16.',
+    hint: 'Mayday is always on channel 16.',
     fieldNames: ['callSign', 'mmsi', 'radioChannel'],
   },
 ];

@@ -92,7 +92,19 @@ describe('editor', () => {
     expect(await selectPlans(app.connection)).toEqual([]);
   });
 
-  it('reports a passed limit while typing', async () => {
+  it('opens the region list on Save when only the region is missing', async () => {
+    await openNewPlan();
+    await enterText('Plan name', 'House reef');
+    await enterText('Boat or site', 'Navy pier');
+    await enterText('Local emergency number', '000');
+    await enterText('Dive hotline number', '(1800) 088 200');
+
+    await pressControl('Save plan');
+
+    expect(screen.getByLabelText('Search regions')).toBeOnTheScreen();
+  });
+
+  it('reports an exceeded limit while typing', async () => {
     await openNewPlan();
 
     await enterText('Plan name', 'x'.repeat(41));

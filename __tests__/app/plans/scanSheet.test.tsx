@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import {
   advanceTime,
   enterText,
+  openRoute,
   openTab,
   pressControl,
   renderApp,
@@ -59,6 +60,23 @@ describe('a sheet that is scanned, saved and used', () => {
     expect(screen.getByText(/North reefs day boat/)).toBeOnTheScreen();
   });
 
+  it('names the vessel in the radio script', async () => {
+    await scanSaveAndUsePlan(BOAT_PLAN);
+
+    await openRoute('CallScript', { channel: 'radio' });
+
+    expect(screen.getByText(/This is MV Blue Heron/i)).toBeOnTheScreen();
+  });
+
+  it('locates the oxygen on the incident screen', async () => {
+    await scanSaveAndUsePlan(BOAT_PLAN);
+
+    await pressControl(/^Call local emergency/);
+    await openRoute('Incident');
+
+    expect(screen.getByText(/Green case under the port bench/)).toBeOnTheScreen();
+  });
+
   it('leaves the bundled number one tap away', async () => {
     const app = await scanSaveAndUsePlan(BOAT_PLAN);
     await pressControl('Back');
@@ -98,7 +116,7 @@ describe('review', () => {
     await scanPlan({ ...SAMPLE_PLAN, localNumber: '122' });
 
     expect(
-      screen.getByText("The sheet's local emergency number is 122. Topside lists 123 for Egypt."),
+      screen.getByText('Local emergency number on the sheet: 122 Topside lists 123 for Egypt.'),
     ).toBeOnTheScreen();
   });
 
