@@ -34,7 +34,7 @@ export function IncidentDivesScreen({
   const { database } = useStorage();
   const openIncident = useOpenIncident();
   const [openSheet, setOpenSheet] = useState<'add' | 'surfacing' | null>(null);
-  const [dismissedDiveId, setDismissedDiveId] = useState<string | null>(null);
+  const [dismissedDiveKey, setDismissedDiveKey] = useState<string | null>(null);
   const load = useLoadOnFocus(
     useCallback(
       () => database.read((connection) => selectIncidentDays(connection, incidentId)),
@@ -53,15 +53,17 @@ export function IncidentDivesScreen({
   function renderSheet(): ReactElement | null {
     if (openSheet === 'add')
       return <AddDiveSheet incidentId={incidentId} onClose={() => setOpenSheet(null)} />;
-    const needsConfirmation = !isConfirmed && dismissedDiveId !== lastDive?.id;
+    // The question opens by itself once for each new or edited last dive.
+    const lastDiveKey = `${lastDive?.id}/${lastDive?.revision}`;
+    const needsConfirmation = !isConfirmed && dismissedDiveKey !== lastDiveKey;
     if (!lastDive || !(needsConfirmation || openSheet === 'surfacing')) return null;
     return (
       <SurfacingSheet
-        key={lastDive.id}
+        key={lastDiveKey}
         dive={lastDive}
         details={details}
         onClose={() => {
-          setDismissedDiveId(lastDive.id);
+          setDismissedDiveKey(lastDiveKey);
           setOpenSheet(null);
         }}
       />

@@ -134,6 +134,31 @@ test('manual entry and failures', async ({ page }) => {
   await captureScreen(page, 'dives-error');
 });
 
+test('the casualty’s dives', async ({ page }) => {
+  await openPreview(page, SAMPLE_DIVES);
+  await pressControl(page, 'Call script');
+  await pressControl(page, 'Yes', 'radio');
+  await pressControl(page, /^Their recent dives/);
+  await page.getByText('Choose from this phone').waitFor();
+  await captureScreen(page, 'dives-incident-empty');
+  await pressControl(page, /^Choose from this phone/);
+  await page.getByText('Other dives').waitFor();
+  await captureScreen(page, 'dives-incident-choose');
+  await pressControl(page, /^Attach \d dives$/);
+  await page.getByText('When did they surface?').waitFor();
+  await captureScreen(page, 'dives-incident-surfacing');
+  await pickTime(page, /^Surfaced from/, '2027-01-09 15:00');
+  await captureScreen(page, 'dives-incident-surfacing-invalid');
+  await pressControl(page, 'Dismiss');
+  await captureScreen(page, 'dives-incident-unconfirmed');
+  await pressControl(page, 'Confirm surfacing time');
+  await pressControl(page, 'Confirm time');
+  await captureScreen(page, 'dives-incident');
+  await pressControl(page, /^Sat 9 Jan, 11:05/);
+  await scrollToText(page, 'Tissues at surfacing');
+  await captureScreen(page, 'dives-incident-dcs');
+});
+
 test('loading', async ({ page }) => {
   await openPreview(page, { storage: 'never-opens' });
   await openTab(page, 'Dives');

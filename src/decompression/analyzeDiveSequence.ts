@@ -16,6 +16,9 @@ export const MAX_CARRY_OVER_S = 48 * 3600;
 // Bounds the number of evaluation points when a log's sample times are corrupt.
 const MAX_PROFILE_DURATION_S = 7 * 24 * 3600;
 
+// Finite, so that a SequenceState can be stored as JSON.
+const DISTANT_PAST_S = Number.MIN_SAFE_INTEGER;
+
 export type NoAnalysisReason = 'freedive' | 'gauge' | 'semi_closed' | 'missing_ppo2' | 'too_long';
 
 interface StartConditions {
@@ -60,10 +63,10 @@ export interface SequenceState {
 export function createInitialState(): SequenceState {
   return {
     tissues: createSaturatedTissues(),
-    surfacedAtS: -Infinity,
+    surfacedAtS: DISTANT_PAST_S,
     diveNumber: 0,
     hasHelium: false,
-    unknownLoadingAtS: -Infinity,
+    unknownLoadingAtS: DISTANT_PAST_S,
   };
 }
 

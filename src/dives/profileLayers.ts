@@ -14,12 +14,12 @@ interface LayerPaint {
 
 export function listProfileLayers(
   { paths }: ProfileGeometry,
-  { chart, controlBorder, emergency }: Palette,
+  { chart, emergency }: Palette,
 ): { name: LayerName; path: string; paint: LayerPaint }[] {
   const paints: [LayerName, LayerPaint][] = [
     ['profileArea', { fill: chart.profileArea }],
     ['ceilingArea', { fill: chart.ceilingArea }],
-    ['grid', { stroke: controlBorder, strokeWidth: 0.5 }],
+    ['grid', { stroke: chart.grid, strokeWidth: 0.5 }],
     ['ceilingLine', { stroke: chart.ceilingLine, strokeWidth: 1.5, strokeDasharray: '4 4' }],
     ['profileLine', { stroke: chart.profileLine, strokeWidth: 2.25 }],
     ['aboveCeiling', { stroke: chart.ceilingLine, strokeWidth: 6 }],

@@ -1,5 +1,5 @@
-// SQL for cached dive results. A result is valid only for the `inputKey` that it was saved with.
-import type { DiveResult } from '@/src/decompression/analyzeDiveSequence';
+// SQL for cached analysis. An entry is valid only for the `inputKey` that it was saved with.
+import type { DiveResult, SequenceState } from '@/src/decompression/analyzeDiveSequence';
 import type { AnalyzedDive } from '@/src/dives/diveLog';
 import type { SqlConnection } from '@/src/services/DatabaseDriver';
 
@@ -23,5 +23,29 @@ export async function saveCachedResult(
   await connection.execute(
     'INSERT OR REPLACE INTO dive_results (dive_id, input_key, result_json) VALUES (?, ?, ?)',
     [dive.id, inputKey, JSON.stringify(result)],
+  );
+}
+
+export async function selectCachedStartState(
+  connection: SqlConnection,
+  dayId: string,
+  inputKey: string,
+): Promise<SequenceState | null> {
+  const [row] = await connection.execute<{ state_json: string }>(
+    'SELECT state_json FROM dive_day_start_states WHERE day_id = ? AND input_key = ?',
+    [dayId, inputKey],
+  );
+  return row ? JSON.parse(row.state_json) : null;
+}
+
+export async function saveCachedStartState(
+  connection: SqlConnection,
+  dayId: string,
+  state: SequenceState,
+  inputKey: string,
+): Promise<void> {
+  await connection.execute(
+    'INSERT OR REPLACE INTO dive_day_start_states (day_id, input_key, state_json) VALUES (?, ?, ?)',
+    [dayId, inputKey, JSON.stringify(state)],
   );
 }

@@ -1,42 +1,35 @@
-// Loads a day's dives with their results, from the cache or by running the model a dive at a time.
-import { yieldToEventLoop } from '@/src/async/yieldToEventLoop';
+// Loads a day's dives with their results, from the cache or by running the model. Each dive is read
+// just before it is analysed, so the JavaScript thread is free between dives.
 import {
   analyzeDive,
   createInitialState,
-  MAX_CARRY_OVER_S,
   type SequenceState,
 } from '@/src/decompression/analyzeDiveSequence';
 import type { AnalyzedDive, DayAnalysis, DiveDay, DiveSummary } from '@/src/dives/diveLog';
-import { calculateSurfaceIntervalS } from '@/src/dives/surfacing';
 
 import type { AppDatabase } from './AppDatabase';
-import { selectEarlierDays, selectIncidentDays } from './diveDayRepository';
+import { selectIncidentDays } from './diveDayRepository';
 import { selectDiveWithSamples } from './diveRepository';
-import { saveCachedResult, selectCachedResult } from './diveResultRepository';
+import {
+  saveCachedResult,
+  saveCachedStartState,
+  selectCachedResult,
+  selectCachedStartState,
+} from './diveResultRepository';
+import { type DayHistory, loadDayHistory } from './loadDayHistory';
+import type { SqlOperation } from './runTransaction';
 
 // Increase after any change to the model, its data or DiveResult, to invalidate cached results.
 const MODEL_VERSION = 1;
 
-// Over 22 half-times of the slowest compartment: an older dive contributes less than 1e-6 bar.
-const MAX_LOOKBACK_S = 10 * 24 * 3600;
-const DAYS_PER_QUERY = 20;
-
-interface DayHistory {
-  /** The earlier dives to simulate, in time order. */
-  dives: DiveSummary[];
-  /** Covers the whole sequence, also beyond MAX_LOOKBACK_S. */
-  hasHelium: boolean;
-}
-
 export async function loadDayAnalysis(database: AppDatabase, day: DiveDay): Promise<DayAnalysis> {
-  const history = await loadHistory(database, day);
-  const inputKey = JSON.stringify([
-    MODEL_VERSION,
+  const history = await loadDayHistory(database, day);
+  const inputKey = createInputKey(
+    [...history.dives, ...day.dives],
+    history.hasHelium,
     day.gfLow,
     day.gfHigh,
-    history.hasHelium,
-    [...history.dives, ...day.dives].map(({ id, revision }) => [id, revision]),
-  ]);
+  );
   const analyzedDives =
     (await loadCachedDives(database, day, inputKey)) ??
     (await analyzeDay(database, day, history, inputKey));
@@ -55,45 +48,6 @@ export async function loadIncidentDives(
     analyzedDives.push(...(await loadDayAnalysis(database, day)).analyzedDives);
   }
   return analyzedDives;
-}
-
-async function loadHistory(database: AppDatabase, day: DiveDay): Promise<DayHistory> {
-  const [firstDive] = listScubaDives(day);
-  const sequence =
-    firstDive && !day.startsFresh ? await loadSequenceBefore(database, day, firstDive) : [];
-  return {
-    dives: sequence.filter((dive) => calculateSurfaceIntervalS(dive, firstDive) <= MAX_LOOKBACK_S),
-    hasHelium: sequence.some(({ gas }) => gas.some(({ he }) => he > 0)),
-  };
-}
-
-/** The dives before `day` in time order, back to a gap over 48 hours or a day that starts fresh. */
-async function loadSequenceBefore(
-  database: AppDatabase,
-  day: DiveDay,
-  nextDive: DiveSummary,
-): Promise<DiveSummary[]> {
-  const earlierDays = await database.read((connection) =>
-    selectEarlierDays(connection, day, DAYS_PER_QUERY),
-  );
-  const sequence: DiveSummary[] = [];
-  for (const earlierDay of earlierDays) {
-    for (const dive of listScubaDives(earlierDay).reverse()) {
-      if (calculateSurfaceIntervalS(dive, sequence[0] ?? nextDive) > MAX_CARRY_OVER_S)
-        return sequence;
-      sequence.unshift(dive);
-    }
-    if (earlierDay.startsFresh) return sequence;
-  }
-  if (earlierDays.length < DAYS_PER_QUERY) return sequence;
-  const earliestDay = earlierDays[DAYS_PER_QUERY - 1];
-  return (await loadSequenceBefore(database, earliestDay, sequence[0] ?? nextDive)).concat(
-    sequence,
-  );
-}
-
-function listScubaDives(day: DiveDay): DiveSummary[] {
-  return day.dives.filter(({ mode }) => mode !== 'freedive');
 }
 
 /** Null unless every dive of the day has a cached result. */
@@ -120,27 +74,53 @@ async function analyzeDay(
   history: DayHistory,
   inputKey: string,
 ): Promise<AnalyzedDive[]> {
-  let state: SequenceState = createInitialState();
-
-  async function analyzeNextDive(summary: DiveSummary): Promise<AnalyzedDive> {
-    await yieldToEventLoop();
-    const dive = await database.read((connection) => selectDiveWithSamples(connection, summary));
-    const { result, nextState } = analyzeDive(dive, state, day);
-    state = nextState;
-    return { dive, result };
-  }
-
-  for (const summary of history.dives) await analyzeNextDive(summary);
-  state = { ...state, hasHelium: history.hasHelium };
-
+  let state = await loadStartState(database, day, history);
   const analyzedDives: AnalyzedDive[] = [];
   for (const summary of day.dives) {
-    const analyzedDive = await analyzeNextDive(summary);
-    analyzedDives.push(analyzedDive);
-    // The cache is optional, so a full disk does not stop the analysis.
-    await database
-      .write((connection) => saveCachedResult(connection, analyzedDive, inputKey))
-      .catch(() => undefined);
+    const dive = await database.read((connection) => selectDiveWithSamples(connection, summary));
+    const { result, nextState } = analyzeDive(dive, state, day);
+    await writeCache(database, (connection) =>
+      saveCachedResult(connection, { dive, result }, inputKey),
+    );
+    analyzedDives.push({ dive, result });
+    state = nextState;
   }
   return analyzedDives;
+}
+
+/** Cached separately, so that editing a day does not simulate the earlier days again. */
+async function loadStartState(
+  database: AppDatabase,
+  day: DiveDay,
+  history: DayHistory,
+): Promise<SequenceState> {
+  const inputKey = createInputKey(history.dives, history.hasHelium);
+  const cachedState = await database.read((connection) =>
+    selectCachedStartState(connection, day.id, inputKey),
+  );
+  if (cachedState) return cachedState;
+
+  let state = createInitialState();
+  for (const summary of history.dives) {
+    const dive = await database.read((connection) => selectDiveWithSamples(connection, summary));
+    state = analyzeDive(dive, state, day).nextState;
+  }
+  const startState = { ...state, hasHelium: history.hasHelium };
+  await writeCache(database, (connection) =>
+    saveCachedStartState(connection, day.id, startState, inputKey),
+  );
+  return startState;
+}
+
+function createInputKey(dives: DiveSummary[], ...otherInputs: (number | boolean)[]): string {
+  return JSON.stringify([
+    MODEL_VERSION,
+    otherInputs,
+    dives.map(({ id, revision }) => [id, revision]),
+  ]);
+}
+
+/** The cache is optional, so a full disk does not stop the analysis. */
+function writeCache(database: AppDatabase, operation: SqlOperation<void>): Promise<void> {
+  return database.write(operation).catch(() => undefined);
 }

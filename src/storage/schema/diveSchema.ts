@@ -33,6 +33,12 @@ CREATE TABLE dive_samples (
   samples_json TEXT NOT NULL
 );
 
+CREATE TABLE dive_day_start_states (
+  day_id TEXT PRIMARY KEY REFERENCES dive_days (id) ON DELETE CASCADE,
+  input_key TEXT NOT NULL,
+  state_json TEXT NOT NULL
+);
+
 CREATE TABLE dive_results (
   dive_id TEXT PRIMARY KEY REFERENCES dives (id) ON DELETE CASCADE,
   input_key TEXT NOT NULL,
