@@ -24,7 +24,7 @@ export function CardListScreen(): ReactElement {
       header={
         <SearchField
           label="Search first aid"
-          placeholder="Search: tingling, sting, blood…"
+          placeholder="Tingling, sting, blood…"
           value={query}
           onChangeText={setQuery}
         />

@@ -26,7 +26,7 @@ export function CardSearchResults({ cards, onClear }: CardSearchResultsProps): R
       <StateMessage
         icon="search"
         title="No card matches"
-        message="Try one word for what you see, such as pain, blood or sting. If you are worried, call the emergency services."
+        message="Try one word, such as pain or blood. If worried, call for help."
       >
         <ActionButton label="Show all cards" onPress={onClear} />
       </StateMessage>

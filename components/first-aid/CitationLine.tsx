@@ -8,6 +8,10 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { formatSourceLabel, getOrderedSources } from '@/src/cards/sources';
 import { touchTarget, typography } from '@/src/ui/tokens';
 
+function preventLineBreaks(label: string): string {
+  return label.replaceAll(' ', '\u00A0');
+}
+
 export function CitationLine({ sourceIds }: { sourceIds: readonly string[] }): ReactElement {
   const navigation = useNavigation();
   const labels = getOrderedSources(sourceIds).map(formatSourceLabel);
@@ -19,7 +23,7 @@ export function CitationLine({ sourceIds }: { sourceIds: readonly string[] }): R
       style={styles.line}
     >
       <AppText variant="small" color={isSourced ? 'secondaryText' : 'warning'}>
-        {isSourced ? labels.join('  ·  ') : 'Unsourced'}
+        {isSourced ? labels.map(preventLineBreaks).join(' · ') : 'Unsourced'}
       </AppText>
     </PressTarget>
   );

@@ -6,16 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import {
-  calculateRemainingS,
-  formatRemainingTime,
-  type RunningCountdown,
-} from '@/src/cards/countdown';
+import { formatRemainingTime, type RunningCountdown } from '@/src/cards/countdown';
 import { useCountdowns } from '@/src/context/CountdownContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useNow } from '@/src/hooks/useNow';
 import { usePalette } from '@/src/hooks/usePalette';
+import { useRemainingSeconds } from '@/src/hooks/useRemainingSeconds';
 import { radius, spacing } from '@/src/ui/tokens';
 
 const ALARM_PULSE_DELAYS_MS = [0, 200, 400, 1000, 1200, 1400];
@@ -47,7 +43,7 @@ function CountdownRow({ countdown }: { countdown: RunningCountdown }): ReactElem
   const { label, cardKey, stepKey } = countdown;
   const navigation = useNavigation();
   const { removeCountdown } = useCountdowns();
-  const remainingS = calculateRemainingS(countdown, useNow(1000).epochMs);
+  const remainingS = useRemainingSeconds(countdown);
   const remainingTime = formatRemainingTime(remainingS);
   const hasEnded = remainingS === 0;
   const tone = hasEnded ? 'warning' : 'primary';

@@ -7,15 +7,14 @@ import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TextLink } from '@/components/ui/TextLink';
 import {
-  calculateRemainingS,
   formatCountdownLength,
   formatRemainingTime,
   type RunningCountdown,
   type StepCountdown,
 } from '@/src/cards/countdown';
 import { useCountdowns } from '@/src/context/CountdownContext';
-import { useNow } from '@/src/hooks/useNow';
 import { createThemedStyles } from '@/src/hooks/usePalette';
+import { useRemainingSeconds } from '@/src/hooks/useRemainingSeconds';
 import { useRepeatPressGuard } from '@/src/hooks/useRepeatPressGuard';
 import { radius, spacing } from '@/src/ui/tokens';
 
@@ -52,7 +51,7 @@ export function CountdownPanel({ countdown }: { countdown: StepCountdown }): Rea
 
 function CountdownReadout({ countdown, onRestart, onCancel }: CountdownReadoutProps): ReactElement {
   const styles = useStyles();
-  const remainingS = calculateRemainingS(countdown, useNow(1000).epochMs);
+  const remainingS = useRemainingSeconds(countdown);
   const hasEnded = remainingS === 0;
   return (
     <View style={styles.panel}>

@@ -1,7 +1,13 @@
 // Screenshots of the card list, search, overview, steps, references and sting chooser.
 import { test } from '@playwright/test';
 
-import { captureScreen, enterText, openPreview, openTab, pressControl } from '../support/preview';
+import {
+  captureScreen,
+  enterText,
+  openPreview,
+  openTab,
+  pressControl,
+} from '@/e2e/support/preview';
 
 async function openStep(page, cardTitle, stepNumber) {
   await enterText(page, 'Search first aid', cardTitle);
@@ -90,4 +96,30 @@ test('treatments and countdowns', async ({ page }) => {
   await page.clock.setSystemTime(Date.now() + 13 * 60_000);
   await pressControl(page, 'Second-dose check timer: Time is up');
   await captureScreen(page, 'card-timer-ended');
+});
+
+test('steps with an active plan', async ({ page }) => {
+  await openTab(page, 'Plans');
+  await pressControl(page, 'Scan sheet');
+  await pressControl(page, 'Sheet', 'radio');
+  await pressControl(page, 'Save plan');
+  await pressControl(page, 'Use this plan');
+  await pressControl(page, 'Back');
+  await openTab(page, 'First aid');
+  await openStep(page, 'Severe bleeding', 1);
+  await captureScreen(page, 'card-step-equipment');
+  await scrollToText(page, 'Stop the engine');
+  await captureScreen(page, 'card-step-note-picture');
+  await closeCard(page);
+
+  await openStep(page, 'Heart attack', 4);
+  await captureScreen(page, 'card-step-warnings');
+});
+
+test('all sources', async ({ page }) => {
+  await openTab(page, 'Emergency');
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^About/);
+  await pressControl(page, /^First-aid sources/);
+  await captureScreen(page, 'cards-sources');
 });

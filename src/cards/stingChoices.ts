@@ -9,7 +9,7 @@ export interface StingChoice {
 
 export const ANIMAL_CHOICES: StingChoice[] = [
   { label: 'Box jellyfish or Irukandji', imageRef: 'box-jellyfish', cardKey: 'box-jellyfish' },
-  { label: 'Bluebottle or man o’ war', imageRef: 'bluebottle', cardKey: 'bluebottle-jellyfish' },
+  { label: 'Man o’ war or bluebottle', imageRef: 'bluebottle', cardKey: 'bluebottle-jellyfish' },
   { label: 'Other or unknown jellyfish', imageRef: 'jellyfish' },
   { label: 'Stingray', imageRef: 'stingray', cardKey: 'venomous-spines' },
   { label: 'Stonefish', imageRef: 'stonefish', cardKey: 'venomous-spines' },
