@@ -65,6 +65,23 @@ describe('catalogue', () => {
     expect(refIds).toEqual([...new Set(refIds)]);
   });
 
+  // TypeScript does not check the JSON, and a screen throws on an unknown value.
+  it.each([
+    [
+      'treatment',
+      steps.flatMap((step) => step.treatment ?? []),
+      ['adrenaline', 'oxygen', 'tourniquet'],
+    ],
+    ['equipment', steps.flatMap((step) => step.equipment ?? []), ['aed', 'kit', 'oxygen']],
+    [
+      'link kind',
+      cards.flatMap(listLinks).map(({ kind }) => kind),
+      ['card', 'cpr', 'neuro_exam', 'script', 'step'],
+    ],
+  ])('uses only known values for %s', (_fieldName, values, knownValues) => {
+    expect(values.filter((value) => !knownValues.includes(value))).toEqual([]);
+  });
+
   it('has an illustration file for every card, step and illustrated note', () => {
     const illustratedNotes = steps
       .flatMap(({ notes }) => notes)
