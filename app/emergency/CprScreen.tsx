@@ -10,27 +10,25 @@ import { AgeControl, ModeControl, RateControl } from '@/components/cpr/OptionCon
 import { OutputToggles } from '@/components/cpr/OutputToggles';
 import { SessionActions } from '@/components/cpr/SessionActions';
 import { CycleMetric, ElapsedMetric } from '@/components/cpr/SessionMetrics';
+import { SoundFailureNotice, StoppedNotice } from '@/components/cpr/SessionNotices';
 import { TechniqueCue } from '@/components/cpr/TechniqueCue';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CardContainer } from '@/components/ui/CardContainer';
-import { Notice } from '@/components/ui/Notice';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { TextLink } from '@/components/ui/TextLink';
 import { getCprFigures } from '@/src/cards/cprFigures';
-import { useCprPrompter } from '@/src/context/CprSessionContext';
-import { CPR_GUIDANCE } from '@/src/cpr/guidance';
 import { useCprControls } from '@/src/hooks/useCprControls';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
-import { useStore } from '@/src/hooks/useStore';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { spacing } from '@/src/ui/tokens';
 
-export function CprScreen({ navigation, route }: ScreenProps<'Cpr'>): ReactElement {
+export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
   const { status, options, withOpeningBreaths, changeOptions, startSession, stopSession } =
     useCprControls(route.params);
-  const isSoundFailing = useStore(useCprPrompter().isSoundFailing);
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
 
+  const modeControl = <ModeControl options={options} onChange={changeOptions} />;
   const ageControl = <AgeControl options={options} onChange={changeOptions} />;
   const startLabel = withOpeningBreaths
     ? `Start with ${getCprFigures(options.age).openingBreathCount} breaths`
@@ -49,24 +47,8 @@ export function CprScreen({ navigation, route }: ScreenProps<'Cpr'>): ReactEleme
         )
       }
     >
-      {status === 'stopped' && (
-        <Notice
-          tone="primary"
-          title="Prompter stopped"
-          message={CPR_GUIDANCE.keepWatching.text}
-          isAnnounced
-        >
-          <TextLink
-            label="Recovery position"
-            onPress={() => navigation.navigate('Card', { cardKey: 'recovery-position' })}
-          />
-          <TextLink
-            label="Open incident"
-            onPress={() => navigation.navigate('Incident', undefined, { pop: true })}
-          />
-        </Notice>
-      )}
-      <ModeControl options={options} onChange={changeOptions} />
+      {status === 'stopped' && <StoppedNotice />}
+      {!isShortScreen && modeControl}
       {status === 'running' ? (
         <BeatCounter />
       ) : (
@@ -74,17 +56,11 @@ export function CprScreen({ navigation, route }: ScreenProps<'Cpr'>): ReactEleme
           <BeatCounter />
         </PressTarget>
       )}
-      {isSoundFailing && (
-        <Notice
-          icon="volume-mute"
-          title="No sound: follow the count"
-          message="A call can silence the beat. Topside keeps trying."
-          isAnnounced
-        />
-      )}
+      <SoundFailureNotice />
       {isLargeText && ageControl}
       <TechniqueCue age={options.age} />
       <CprReminder />
+      {isShortScreen && modeControl}
       <CardContainer style={styles.metrics}>
         <ElapsedMetric />
         <CycleMetric />

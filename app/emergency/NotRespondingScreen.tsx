@@ -1,6 +1,6 @@
 // Leads from an unresponsive person to CPR or the recovery position with one question.
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { BreathingAnswer } from '@/components/cpr/BreathingAnswer';
@@ -8,23 +8,27 @@ import { CitationChips } from '@/components/first-aid/CitationChips';
 import { Illustration } from '@/components/illustration/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
-import { Notice } from '@/components/ui/Notice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { getCprFigures } from '@/src/cards/cprFigures';
 import { useCprPrompter } from '@/src/context/CprSessionContext';
+import type { CprOptions } from '@/src/cpr/CprPrompter';
 import { CPR_GUIDANCE } from '@/src/cpr/guidance';
 import { useCprDefaults } from '@/src/hooks/useCprDefaults';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { createThemedStyles } from '@/src/hooks/usePalette';
 import { spacing } from '@/src/ui/tokens';
 
 export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>): ReactElement {
+  const styles = useStyles();
   const prompter = useCprPrompter();
   const [defaults] = useCprDefaults();
   const isLargeText = useIsLargeText();
   const { call, fetchAed, abnormalBreathing, checkBreathing } = CPR_GUIDANCE;
+  const options = useMemo((): CprOptions => ({ ...defaults, mode: 'with_breaths' }), [defaults]);
+  useEffect(() => prompter.preloadSounds(options), [prompter, options]);
 
   function startCpr({ withOpeningBreaths }: { withOpeningBreaths: boolean }): void {
-    prompter.startSession({ ...defaults, mode: 'with_breaths' }, withOpeningBreaths);
+    prompter.startSession(options, withOpeningBreaths);
     // popTo replaces this screen, or returns to a prompter that is already in the stack.
     navigation.popTo('Cpr');
   }
@@ -58,7 +62,12 @@ export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>
   // With large text the answers would fill the screen, so they scroll with the question.
   return (
     <ScreenLayout title="Not responding?" footer={!isLargeText && answers}>
-      <Notice tone="emergency" icon="call" title={call.text} message={fetchAed.text} />
+      <CardContainer style={styles.callCard}>
+        <AppText role="heading" variant="heading" color="emergency">
+          {call.text}
+        </AppText>
+        <AppText variant="label">{fetchAed.text}</AppText>
+      </CardContainer>
       <CardContainer style={styles.card}>
         <View>
           <AppText role="heading" variant="instruction">
@@ -77,4 +86,12 @@ export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: spacing.md } });
+const useStyles = createThemedStyles((palette) => ({
+  callCard: {
+    gap: 0,
+    paddingVertical: spacing.sm,
+    borderColor: palette.emergency.border,
+    backgroundColor: palette.emergency.tint,
+  },
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+}));

@@ -1,12 +1,14 @@
 // The ringed counter. It is the only part of the CPR screen that renders on each beat.
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Animated, {
+  type AnimatedStyle,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -20,7 +22,7 @@ import { TickRing } from './TickRing';
 
 const MIN_DIAMETER = 204;
 const MAX_DIAMETER = 300;
-/** The window height that the rest of the screen needs in order not to scroll. */
+/** The height that the rest of the screen needs in order not to scroll. */
 const RESERVED_HEIGHT = 610;
 const RING_WIDTH = 24;
 
@@ -28,7 +30,8 @@ export function BeatCounter(): ReactElement {
   const palette = usePalette();
   const beat = useStore(useCprPrompter().beat);
   const pulseStyle = usePulseStyle(beat);
-  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const height = useWindowDimensions().height - insets.top - insets.bottom;
 
   const diameter = Math.min(Math.max(height - RESERVED_HEIGHT, MIN_DIAMETER), MAX_DIAMETER);
   const tone = beat && beat.phase !== 'compressions' ? 'primary' : 'emergency';
@@ -47,9 +50,7 @@ export function BeatCounter(): ReactElement {
 }
 
 /** The disc dips for a compression and swells for a breath. Reanimated honours reduced motion. */
-function usePulseStyle(
-  beat: CprBeat | null,
-): ReturnType<typeof useAnimatedStyle<{ transform: { scale: number }[] }>> {
+function usePulseStyle(beat: CprBeat | null): AnimatedStyle<ViewStyle> {
   const scale = useSharedValue(1);
   const phase = beat?.phase;
   const count = beat?.count;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { usePalette } from '@/src/hooks/usePalette';
 import { radius, spacing, type Tone, touchTarget } from '@/src/ui/tokens';
 
@@ -24,6 +25,7 @@ export function BreathingAnswer({
   onPress,
 }: BreathingAnswerProps): ReactElement {
   const palette = usePalette();
+  const isShortScreen = useIsShortScreen();
   return (
     <PressTarget
       accessibilityLabel={answer}
@@ -31,7 +33,7 @@ export function BreathingAnswer({
       onPress={() => onPress()}
       style={[styles.answer, { backgroundColor: palette[tone].fill }]}
     >
-      <Icon name={icon} size="large" color="onFill" />
+      {!isShortScreen && <Icon name={icon} size="large" color="onFill" />}
       <View style={styles.labels}>
         <AppText variant="button" color="onFill">
           {answer}

@@ -2,7 +2,7 @@
 // the prompter, the torch and the screen reader's announcements.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -56,17 +56,16 @@ function BannerCounter(): ReactElement | null {
       >
         {beat.count}
       </AppText>
-      <AppText
-        variant="bodyStrong"
-        color={tone}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.cue}
-      >
-        {formatPhaseCue(beat)}
-      </AppText>
-      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {isSwapDue ? 'Swap now' : 'Open CPR'}
+      <View style={styles.labels}>
+        <AppText variant="eyebrow" maxFontSizeMultiplier={1.2}>
+          {isSwapDue ? 'Swap rescuer' : 'CPR running'}
+        </AppText>
+        <AppText variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.2}>
+          {formatPhaseCue(beat)}
+        </AppText>
+      </View>
+      <AppText variant="label" maxFontSizeMultiplier={1.2}>
+        Open
       </AppText>
       <Icon name="chevron-forward" size="small" />
     </PressTarget>
@@ -97,5 +96,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   count: { width: 40, flexShrink: 0 },
-  cue: { flexGrow: 1, flexShrink: 0 },
+  labels: { flex: 1 },
 });

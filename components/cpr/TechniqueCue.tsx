@@ -9,6 +9,8 @@ import { getCprFigures } from '@/src/cards/cprFigures';
 import type { CprAge } from '@/src/cards/types';
 import { useCprPhase } from '@/src/context/CprSessionContext';
 import { BREATH_CUES, CPR_GUIDANCE } from '@/src/cpr/guidance';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { spacing } from '@/src/ui/tokens';
 
 interface Cue {
@@ -32,13 +34,20 @@ function getBreathCue(age: CprAge): Cue {
 
 export function TechniqueCue({ age }: { age: CprAge }): ReactElement {
   const phase = useCprPhase() ?? 'compressions';
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const hasPicture = !isShortScreen && !isLargeText;
   const cue = phase === 'compressions' ? getCompressionCue(age) : getBreathCue(age);
   return (
-    <CardContainer style={styles.card}>
-      <Illustration imageRef={cue.imageRef} size="thumbnail" />
+    <CardContainer style={[styles.card, hasPicture && styles.cardWithPicture]}>
+      {hasPicture && <Illustration imageRef={cue.imageRef} size="thumbnail" />}
       <View style={styles.labels}>
-        <AppText variant="bodyStrong">{cue.position}</AppText>
-        <AppText variant="caption">{cue.action}</AppText>
+        <AppText variant="bodyStrong" isCentered={!hasPicture}>
+          {cue.position}
+        </AppText>
+        <AppText variant={hasPicture ? 'body' : 'caption'} isCentered={!hasPicture}>
+          {cue.action}
+        </AppText>
       </View>
     </CardContainer>
   );
@@ -46,11 +55,12 @@ export function TechniqueCue({ age }: { age: CprAge }): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 82,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
   },
+  // Fits the longest cue, so that the controls below stay still when the phase changes.
+  cardWithPicture: { minHeight: 108 },
   labels: { flex: 1 },
 });

@@ -10,22 +10,30 @@ import { radius, spacing, type TextVariant, type Tone } from '@/src/ui/tokens';
 
 interface CitedStatementsProps {
   statements: Statement[];
-  /** The variant of the first statement. */
-  leadVariant?: TextVariant;
+  variant?: TextVariant;
+  isNumbered?: boolean;
 }
 
 export function CitedStatements({
   statements,
-  leadVariant = 'body',
+  variant = 'body',
+  isNumbered = false,
 }: CitedStatementsProps): ReactElement {
   return (
     <View style={styles.statements}>
       {statements.map(({ text, sourceIds }, index) => {
         const isCitedBelow = sourceIds.join() === statements.at(index + 1)?.sourceIds.join();
         return (
-          <View key={text}>
-            <AppText variant={index === 0 ? leadVariant : 'body'}>{text}</AppText>
-            {!isCitedBelow && <CitationLine sourceIds={sourceIds} />}
+          <View key={text} style={styles.statement}>
+            {isNumbered && (
+              <AppText variant={variant} color="primary" isTabular>
+                {index + 1}
+              </AppText>
+            )}
+            <View style={styles.statementText}>
+              <AppText variant={variant}>{text}</AppText>
+              {!isCitedBelow && <CitationLine sourceIds={sourceIds} />}
+            </View>
           </View>
         );
       })}
@@ -34,7 +42,7 @@ export function CitedStatements({
 }
 
 interface StatementPanelProps {
-  title: string;
+  title?: string;
   tone: Tone;
   statements: Statement[];
 }
@@ -43,9 +51,11 @@ export function StatementPanel({ title, tone, statements }: StatementPanelProps)
   const { tint, border } = usePalette()[tone];
   return (
     <View style={[styles.panel, { backgroundColor: tint, borderColor: border }]}>
-      <AppText role="heading" variant="bodyStrong" color={tone}>
-        {title}
-      </AppText>
+      {title ? (
+        <AppText role="heading" variant="bodyStrong" color={tone}>
+          {title}
+        </AppText>
+      ) : null}
       <CitedStatements statements={statements} />
     </View>
   );
@@ -53,5 +63,7 @@ export function StatementPanel({ title, tone, statements }: StatementPanelProps)
 
 const styles = StyleSheet.create({
   statements: { gap: spacing.sm },
+  statement: { flexDirection: 'row', gap: spacing.sm },
+  statementText: { flex: 1 },
   panel: { gap: spacing.xxs, padding: spacing.md, borderRadius: radius.icon, borderWidth: 1 },
 });

@@ -45,7 +45,7 @@ export function ExamIntroduction({
       </CardContainer>
       <CardContainer>
         <AppText role="heading" variant="heading">
-          {NEURO_STEPS.length} simple checks
+          {NEURO_STEPS.length} checks while you wait
         </AppText>
         <CitedStatements statements={[noTraining, order, partialExam]} />
       </CardContainer>

@@ -39,7 +39,7 @@ export function FindingsCard({ results }: { results: StampedNeuroResult[] }): Re
             abnormal.
           </AppText>
         </View>
-        <CitedStatements statements={[NEURO_GUIDANCE.limitation]} leadVariant="bodyStrong" />
+        <CitedStatements statements={[NEURO_GUIDANCE.limitation]} variant="bodyStrong" />
       </CardContainer>
     );
   }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useIsSettled } from '@/src/hooks/useIsSettled';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import type { NeuroExam } from '@/src/hooks/useNeuroExam';
 import type { NeuroStep } from '@/src/neuroExam/examContent';
 import { NEURO_OUTCOME_LABELS } from '@/src/neuroExam/neuroResults';
@@ -24,12 +25,22 @@ export function OutcomeButtons({ step, onSave, onAbnormal }: OutcomeButtonsProps
   // Without this a double tap on Normal would also record the next step, untested.
   const isSettled = useIsSettled();
   const isLargeText = useIsLargeText();
-  // Large labels need the icons' room to stay side by side.
+  const isSingleRow = useIsShortScreen() && !isLargeText && !step.standingWarning;
   const sharedProps = {
     isDisabled: !isSettled,
-    style: styles.button,
-    ...(isLargeText && { icon: undefined }),
+    style: [styles.button, isSingleRow && styles.narrowButton],
+    // The labels need the icons' room to stay side by side.
+    ...((isLargeText || isSingleRow) && { icon: undefined }),
   };
+  const notDoneButton = (
+    <ActionButton
+      label={NEURO_OUTCOME_LABELS.not_done}
+      appearance="outline"
+      {...sharedProps}
+      onPress={() => onSave('not_done')}
+    />
+  );
+
   return (
     <>
       <View style={styles.row}>
@@ -45,23 +56,21 @@ export function OutcomeButtons({ step, onSave, onAbnormal }: OutcomeButtonsProps
           {...sharedProps}
           onPress={onAbnormal}
         />
+        {isSingleRow && notDoneButton}
       </View>
-      <View style={styles.row}>
-        <ActionButton
-          label={NEURO_OUTCOME_LABELS.not_done}
-          appearance="outline"
-          {...sharedProps}
-          onPress={() => onSave('not_done')}
-        />
-        {step.standingWarning && (
-          <ActionButton
-            label={UNSAFE_TO_STAND}
-            appearance="outline"
-            {...sharedProps}
-            onPress={() => onSave('not_done', [UNSAFE_TO_STAND])}
-          />
-        )}
-      </View>
+      {!isSingleRow && (
+        <View style={styles.row}>
+          {notDoneButton}
+          {step.standingWarning && (
+            <ActionButton
+              label={UNSAFE_TO_STAND}
+              appearance="outline"
+              {...sharedProps}
+              onPress={() => onSave('not_done', [UNSAFE_TO_STAND])}
+            />
+          )}
+        </View>
+      )}
     </>
   );
 }
@@ -69,4 +78,5 @@ export function OutcomeButtons({ step, onSave, onAbnormal }: OutcomeButtonsProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
+  narrowButton: { paddingHorizontal: spacing.xs },
 });

@@ -19,6 +19,7 @@ import {
   createTimeline,
   restartCompressions,
 } from './timeline';
+import { getLoopTrack, getPlaybackTarget } from './tracks';
 
 export interface CprOptions {
   age: CprAge;
@@ -62,6 +63,14 @@ export class CprPrompter {
     >,
     private readonly logEvent: (event: NewEvent) => void,
   ) {}
+
+  /** Loads the sounds that a session with these options can start with. */
+  preloadSounds({ age, mode, rate }: Pick<CprOptions, 'age' | 'mode' | 'rate'>): void {
+    const rhythm = createRhythm(age, mode, rate);
+    const openingTimeline = createTimeline(rhythm, getCprFigures(age).openingBreathCount, 0);
+    this.services.metronome.preload(getPlaybackTarget(openingTimeline, 0).track);
+    this.services.metronome.preload(getLoopTrack(rhythm));
+  }
 
   /** Does nothing while a session is running. */
   startSession(options: CprOptions, withOpeningBreaths: boolean): void {

@@ -3,7 +3,7 @@ import type { Metronome } from '@/src/services/Metronome';
 
 import { startBeatScheduler } from './beatScheduler';
 import type { CprTimeline } from './timeline';
-import { getLoopTrack, getPlaybackTarget, type MetronomeTrack } from './tracks';
+import { getPlaybackTarget, type MetronomeTrack } from './tracks';
 
 /** The position is checked this long after each beat, so that a seek falls between two clicks. */
 const CHECK_DELAY_MS = 160;
@@ -61,7 +61,6 @@ export function startAudioSynchronizer(
   }
 
   synchronizePlayback();
-  metronome.preload(getLoopTrack(timeline.rhythm));
   const stopScheduler = startBeatScheduler(timeline, getNowMs, () => {
     clearTimeout(checkTimer);
     checkTimer = setTimeout(synchronizePlayback, CHECK_DELAY_MS);

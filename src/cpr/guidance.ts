@@ -8,7 +8,7 @@ export const CPR_GUIDANCE = {
     factKeys: ['cpr-adult.2', 'cpr-adult.3'],
   },
   fetchAed: {
-    text: 'Send someone for the AED (defibrillator).',
+    text: 'Send someone for the AED (defibrillator)',
     sourceIds: ['ifrc-2025', 'rcuk-bls-2021'],
     factKeys: ['cpr-adult.7'],
   },

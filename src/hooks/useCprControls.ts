@@ -1,5 +1,5 @@
 // The CPR screen's options and actions, before, during and after a session.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { CprAge } from '@/src/cards/types';
 import { useCprPrompter, useCprSession } from '@/src/context/CprSessionContext';
@@ -38,11 +38,13 @@ export function useCprControls(preset: CprPreset = {}): CprControls {
     mode: preset.requiresBreaths || preset.withOpeningBreaths ? 'with_breaths' : defaults.mode,
     ...choices,
   };
+  const { age, mode, rate } = options;
+  useEffect(() => prompter.preloadSounds({ age, mode, rate }), [prompter, age, mode, rate]);
+
   // A child starts with breaths. A card that names the age also says whether they are still due.
-  const needsOpeningBreaths =
-    preset.withOpeningBreaths ?? (options.age !== 'adult' && options.age !== preset.age);
+  const needsOpeningBreaths = preset.withOpeningBreaths ?? (age !== 'adult' && age !== preset.age);
   const withOpeningBreaths =
-    needsOpeningBreaths && options.mode === 'with_breaths' && idleStatus === 'ready';
+    needsOpeningBreaths && mode === 'with_breaths' && idleStatus === 'ready';
 
   return {
     status: session ? 'running' : idleStatus,

@@ -18,6 +18,12 @@ const SOUND_ASSETS: Record<string, number> = {
   'opening-breaths': require('@/assets/sounds/opening-breaths.wav'),
 };
 
+interface TrackPlayer {
+  player: AudioPlayer;
+  /** Resolves when the file has first loaded, before which iOS cannot seek. */
+  firstLoad: Promise<void>;
+}
+
 // The native defaults differ from the documented ones, so every field is passed.
 function configureAudioSession(): Promise<void> {
   return setAudioModeAsync({
@@ -29,25 +35,28 @@ function configureAudioSession(): Promise<void> {
 }
 
 export function createDeviceMetronome(): Metronome {
-  const playersByTrackName = new Map<string, AudioPlayer>();
+  const playersByTrackName = new Map<string, TrackPlayer>();
   const trackEndListeners = new Set<() => void>();
   let activePlayer: AudioPlayer | null = null;
   let isSessionConfigured = false;
 
-  function getPlayer(track: MetronomeTrack): AudioPlayer {
+  function getPlayer(track: MetronomeTrack): TrackPlayer {
     const existingPlayer = playersByTrackName.get(track.name);
     if (existingPlayer) return existingPlayer;
 
     // Without keepAudioSessionActive, pausing one player on iOS deactivates the session of the next.
     const player = createAudioPlayer(SOUND_ASSETS[track.name], { keepAudioSessionActive: true });
     player.loop = track.isLooped;
-    player.addListener('playbackStatusUpdate', ({ didJustFinish, playing }) => {
-      // When a call ends iOS resumes the player that it interrupted, even one stopped since then.
-      if (playing && player !== activePlayer) player.pause();
-      if (didJustFinish) trackEndListeners.forEach((listener) => listener());
+    const firstLoad = new Promise<void>((resolve) => {
+      player.addListener('playbackStatusUpdate', ({ didJustFinish, isLoaded, playing }) => {
+        if (isLoaded) resolve();
+        // When a call ends iOS resumes the player that it interrupted, even one stopped since then.
+        if (playing && player !== activePlayer) player.pause();
+        if (didJustFinish) trackEndListeners.forEach((listener) => listener());
+      });
     });
-    playersByTrackName.set(track.name, player);
-    return player;
+    playersByTrackName.set(track.name, { player, firstLoad });
+    return { player, firstLoad };
   }
 
   return {
@@ -60,14 +69,15 @@ export function createDeviceMetronome(): Metronome {
     },
 
     async play(track, positionMs) {
-      const player = getPlayer(track);
+      const { player, firstLoad } = getPlayer(track);
       if (activePlayer !== player) activePlayer?.pause();
       activePlayer = player;
 
       if (!isSessionConfigured) await configureAudioSession();
       isSessionConfigured = true;
+      if (!player.isLoaded) await firstLoad;
       // The default seek tolerance on iOS is unlimited.
-      if (player.isLoaded) await player.seekTo(positionMs / 1000, 0, 0);
+      await player.seekTo(positionMs / 1000, 0, 0);
       // stop() or another play() may have run during the awaits.
       if (activePlayer === player) player.play();
     },

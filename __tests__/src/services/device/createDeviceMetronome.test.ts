@@ -64,12 +64,25 @@ it('seeks in seconds with no tolerance', async () => {
   expect(players[0].seekTo).toHaveBeenCalledWith(1.5, 0, 0);
 });
 
-it('starts a player that is still loading without a seek', async () => {
+it('waits for the file to load before it seeks', async () => {
   metronome.preload(loopTrack);
   players[0].isLoaded = false;
-  await metronome.play(loopTrack, 0);
+  const playback = metronome.play(loopTrack, 0);
+  await new Promise((resolve) => setTimeout(resolve));
   expect(players[0].seekTo).not.toHaveBeenCalled();
-  expect(players[0].play).toHaveBeenCalled();
+
+  emitStatus(players[0], { isLoaded: true });
+  await playback;
+
+  expect(players[0].seekTo).toHaveBeenCalled();
+});
+
+it('rewinds a finished track, which Android reports as not loaded', async () => {
+  metronome.preload(openingTrack);
+  emitStatus(players[0], { isLoaded: true });
+  players[0].isLoaded = false;
+  await metronome.play(openingTrack, 0);
+  expect(players[0].seekTo).toHaveBeenCalledWith(0, 0, 0);
 });
 
 it('pauses the previous track', async () => {
