@@ -19,7 +19,7 @@ export type CardLink =
   | { kind: 'script'; channel: 'phone' | 'radio' }
   | { kind: 'neuro_exam' };
 
-export interface CardNote extends Statement {
+interface CardNote extends Statement {
   kind: 'detail' | 'warning';
   /** For a technique that the step's own picture does not show. */
   imageRef?: string;
@@ -39,7 +39,7 @@ export interface Countdown {
 }
 
 /** The short form of a compression step, for the prompter. */
-export interface CprCue {
+interface CprCue {
   age: CprAge;
   hands: string;
   depth: string;
