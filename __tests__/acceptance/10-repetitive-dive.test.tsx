@@ -25,7 +25,7 @@ describe('acceptance 10: two imported dives 1 h apart', () => {
       const remainingFraction = 0.5 ** (60 / NITROGEN_COEFFICIENTS[index].halfTimeMin);
       const expectedBar = SATURATION_BAR + (n2 - SATURATION_BAR) * remainingFraction;
       expect(screen.getByLabelText(new RegExp(`^Compartment ${index + 1} `))).toHaveAccessibleName(
-        new RegExp(`started at ${expectedBar.toFixed(2)} bar`),
+        new RegExp(`At start: ${expectedBar.toFixed(2)} bar`),
       );
     });
   });

@@ -1,5 +1,6 @@
 // One dive: its profile and ceiling, the compartments at surfacing and the DCS figure.
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { CarryOverNotice } from '@/components/dives/CarryOverNotice';
@@ -25,11 +26,16 @@ import { selectDayOfDive } from '@/src/storage/diveDayRepository';
 import { deleteDives } from '@/src/storage/diveRepository';
 import { loadDayAnalysis } from '@/src/storage/loadDayAnalysis';
 
+// On a narrower screen the GF badge would wrap the title; the ceiling notice also gives the GF.
+const MIN_WIDTH_FOR_BADGE = 385;
+
 export function DiveDetailScreen({ navigation, route }: ScreenProps<'DiveDetail'>): ReactElement {
   const { diveId } = route.params;
   const { database } = useStorage();
   const incidentStore = useIncidentStore();
   const openIncident = useOpenIncident();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
   const [isDeleting, setIsDeleting] = useState(false);
   const load = useLoadOnFocus(
     useCallback(async () => {
@@ -57,7 +63,9 @@ export function DiveDetailScreen({ navigation, route }: ScreenProps<'DiveDetail'
     <ScreenLayout
       eyebrow={formatSequencePosition(day.dives, analysis.analyzedDives.indexOf(analyzedDive))}
       title={formatDiveDateTime(dive.startAt)}
-      titleAccessory={!result.noAnalysisReason && <Badge label={formatGradientFactors(day)} />}
+      titleAccessory={
+        hasRoomForBadge && !result.noAnalysisReason && <Badge label={formatGradientFactors(day)} />
+      }
       sheet={
         isDeleting && (
           <DeleteDivesSheet

@@ -1,6 +1,6 @@
 // The casualty's dives. They are stored with the incident, fill the call script and go in the PDF.
 import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { AddDiveOptions, AddDiveSheet } from '@/components/dives/AddDiveOptions';
@@ -22,7 +22,6 @@ import { findLastDive, isConfirmedLastDive } from '@/src/dives/casualtyDives';
 import { formatDiveSource } from '@/src/dives/diveFormat';
 import { useLoadOnFocus } from '@/src/hooks/useLoadOnFocus';
 import { selectIncidentDays } from '@/src/storage/diveDayRepository';
-import { spacing } from '@/src/ui/tokens';
 
 const HEADING = { eyebrow: 'For the doctor', title: 'Casualty’s dives' };
 
@@ -44,9 +43,17 @@ export function IncidentDivesScreen({
   if (load.status !== 'ready') return <PendingDivesScreen {...HEADING} load={load} />;
 
   const dives = load.data.flatMap((day) => day.dives);
-  // A closed incident is read-only, so it has no last dive to confirm.
   const isOpen = openIncident?.id === incidentId;
+  if (dives.length === 0) {
+    return (
+      <ScreenLayout {...HEADING}>
+        <NoDivesMessage incidentId={incidentId} isOpen={isOpen} />
+      </ScreenLayout>
+    );
+  }
+
   const details = openIncident?.details ?? {};
+  // A closed incident is read-only, so it has no last dive to confirm.
   const lastDive = isOpen ? findLastDive(dives) : undefined;
   const isConfirmed = lastDive !== undefined && isConfirmedLastDive(lastDive, details.lastDive);
 
@@ -115,7 +122,6 @@ export function IncidentDivesScreen({
             />
           )
         }
-        ListEmptyComponent={<NoDivesMessage incidentId={incidentId} isOpen={isOpen} />}
       />
     </ScreenLayout>
   );
@@ -139,18 +145,16 @@ function NoDivesMessage({
     );
   }
   return (
-    <View style={styles.options}>
+    <>
       <Notice
         tone="primary"
-        title="Call and give first aid first"
-        message="Then add their dives from the last 48 hours. They fill the call script and go in the report."
+        title="Call for help first"
+        message="Once first aid is under way, add their dives from the last 48 hours. They fill the call script and go in the report."
       />
       <AddDiveOptions incidentId={incidentId} />
       <AppText variant="caption" color="secondaryText" isCentered>
         These dives stay with this incident. They are never added to your own log.
       </AppText>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ options: { gap: spacing.sm } });

@@ -80,13 +80,18 @@ export function CompartmentChart({
           <View
             key={index}
             accessible
-            accessibilityLabel={Object.values(describeCompartment(bar, index)).join('. ')}
+            accessibilityLabel={formatSpokenLabel(bar, index)}
             style={{ width: columnWidth }}
           />
         ))}
       </View>
     </ScrubArea>
   );
+}
+
+function formatSpokenLabel(bar: CompartmentBar, index: number): string {
+  const { title, values } = describeCompartment(bar, index);
+  return [title, ...values.map(([label, value]) => `${label}: ${value}`)].join('. ');
 }
 
 interface BarProps {

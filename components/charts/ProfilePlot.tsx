@@ -2,7 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import type { ProfileGeometry } from '@/src/dives/profileGeometry';
+import { positionGasMarkers, type ProfileGeometry } from '@/src/dives/profileGeometry';
 import { listProfileLayers } from '@/src/dives/profileLayers';
 import type { GasSwitch } from '@/src/dives/profilePoints';
 import { usePalette } from '@/src/hooks/usePalette';
@@ -47,8 +47,8 @@ export const ProfilePlot = memo(function ProfilePlot({
           Ceiling
         </ChartText>
       )}
-      {gasSwitches.map(({ tS, depthM }, index) => (
-        <G key={index} transform={`translate(${timeScale(tS)}, ${depthScale(depthM)})`}>
+      {positionGasMarkers(gasSwitches, geometry).map(({ number, x, y }) => (
+        <G key={number} transform={`translate(${x}, ${y})`}>
           <Circle r={9} fill={palette.hotline.fill} stroke={palette.surface} strokeWidth={1.5} />
           <ChartText
             y={BASELINE_OFFSET}
@@ -56,7 +56,7 @@ export const ProfilePlot = memo(function ProfilePlot({
             fill={palette.onFill}
             fontFamily={fontFamily.bold}
           >
-            {index + 1}
+            {number}
           </ChartText>
         </G>
       ))}

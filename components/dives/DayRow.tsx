@@ -9,6 +9,7 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { formatDaySummary, formatDiveDate } from '@/src/dives/diveFormat';
 import type { DiveDay } from '@/src/dives/diveLog';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { spacing } from '@/src/ui/tokens';
 
 const MAX_THUMBNAIL_COUNT = 4;
@@ -17,6 +18,7 @@ const THUMBNAIL_HEIGHT = 36;
 export const DayRow = memo(function DayRow({ day }: { day: DiveDay }): ReactElement {
   const navigation = useNavigation();
   const unit = useDepthUnit();
+  const isLargeText = useIsLargeText();
   const shownDives = day.dives.slice(0, MAX_THUMBNAIL_COUNT);
   const deepestM = Math.max(1, ...shownDives.map(({ maxDepthM }) => maxDepthM));
   return (
@@ -26,18 +28,20 @@ export const DayRow = memo(function DayRow({ day }: { day: DiveDay }): ReactElem
       onPress={() => navigation.navigate('DiveDay', { dayId: day.id })}
       style={styles.row}
       accessory={
-        <>
-          <View style={styles.thumbnails}>
-            {shownDives.map(({ id, thumbnailPath, maxDepthM }) => (
-              <ProfileThumbnail
-                key={id}
-                path={thumbnailPath}
-                style={[styles.thumbnail, { height: (THUMBNAIL_HEIGHT * maxDepthM) / deepestM }]}
-              />
-            ))}
-          </View>
-          <Icon name="chevron-forward" color="secondaryText" />
-        </>
+        isLargeText ? undefined : (
+          <>
+            <View style={styles.thumbnails}>
+              {shownDives.map(({ id, thumbnailPath, maxDepthM }) => (
+                <ProfileThumbnail
+                  key={id}
+                  path={thumbnailPath}
+                  style={[styles.thumbnail, { height: (THUMBNAIL_HEIGHT * maxDepthM) / deepestM }]}
+                />
+              ))}
+            </View>
+            <Icon name="chevron-forward" color="secondaryText" />
+          </>
+        )
       }
     />
   );

@@ -16,8 +16,12 @@ import { formatDepth } from '@/src/dives/depthUnit';
 import { describeProfile, formatDiveDuration } from '@/src/dives/diveFormat';
 import type { AnalyzedDive } from '@/src/dives/diveLog';
 import { describeStartingGas } from '@/src/dives/gasMix';
-import { MANUAL_PROFILE_CAPTION } from '@/src/dives/manualDive';
-import { formatGasSwitch, listGasSwitches, listProfilePoints } from '@/src/dives/profilePoints';
+import {
+  describeAssumedProfile,
+  formatGasSwitch,
+  listGasSwitches,
+  listProfilePoints,
+} from '@/src/dives/profilePoints';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
 import { usePalette } from '@/src/hooks/usePalette';
 import { spacing } from '@/src/ui/tokens';
@@ -34,6 +38,7 @@ export function ProfileCard({ dive, result, gradientFactors }: ProfileCardProps)
   const points = useMemo(() => listProfilePoints(dive, result.ceilingSeries), [dive, result]);
   const gasSwitches = useMemo(() => listGasSwitches(dive), [dive]);
   const ceiling = useMemo(() => summarizeCeiling(points), [points]);
+  const assumption = describeAssumedProfile(dive, unit);
   const finding = result.noAnalysisReason
     ? { title: 'Profile only', message: NO_ANALYSIS_DESCRIPTIONS[result.noAnalysisReason] }
     : describeCeiling(ceiling, gradientFactors, unit);
@@ -76,9 +81,9 @@ export function ProfileCard({ dive, result, gradientFactors }: ProfileCardProps)
           <AppText variant="caption">{formatGasSwitch(gasSwitch, unit)}</AppText>
         </View>
       ))}
-      {dive.source === 'manual' && (
+      {assumption !== null && (
         <AppText variant="caption" color="secondaryText">
-          {MANUAL_PROFILE_CAPTION}
+          {assumption}
         </AppText>
       )}
       <Notice {...finding} tone={CEILING_TONES[ceiling.status]} />

@@ -68,9 +68,18 @@ export function TissueCard({ result, gfHigh }: TissueCardProps): ReactElement {
         <AppText variant="label" isTabular>
           {readout.title}
         </AppText>
-        <AppText variant="caption" color="secondaryText" isTabular>
-          {readout.values}
-        </AppText>
+        <View style={styles.values}>
+          {readout.values.map(([label, value]) => (
+            <View key={label} accessible>
+              <AppText variant="small" color="secondaryText">
+                {label}
+              </AppText>
+              <AppText variant="label" isTabular>
+                {value}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </View>
     </CardContainer>
   );
@@ -84,8 +93,9 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   readout: {
-    gap: spacing.xxs,
+    gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.icon,
     backgroundColor: palette.neutral.tint,

@@ -70,14 +70,13 @@ export function hasVisibleHelium({ he }: Tissue): boolean {
 export function describeCompartment(
   bar: CompartmentBar,
   index: number,
-): { title: string; values: string } {
-  const values = [
-    `Nitrogen ${bar.n2.toFixed(2)} bar`,
-    hasVisibleHelium(bar) && `helium ${bar.he.toFixed(2)} bar`,
-    `started at ${bar.startBar.toFixed(2)} bar`,
+): { title: string; values: [label: string, value: string][] } {
+  const values: [string, string][] = [
+    ['Of limit', formatSurfaceGf(bar.surfaceGf)],
+    ['At start', `${bar.startBar.toFixed(2)} bar`],
+    ['Nitrogen', `${bar.n2.toFixed(2)} bar`],
   ];
-  return {
-    title: `Compartment ${index + 1} (${NITROGEN_COEFFICIENTS[index].halfTimeMin} min): ${formatSurfaceGf(bar.surfaceGf)} of limit`,
-    values: values.filter(Boolean).join(', '),
-  };
+  if (hasVisibleHelium(bar)) values.push(['Helium', `${bar.he.toFixed(2)} bar`]);
+  const { halfTimeMin } = NITROGEN_COEFFICIENTS[index];
+  return { title: `Compartment ${index + 1} · ${halfTimeMin} min`, values };
 }

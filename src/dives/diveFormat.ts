@@ -39,12 +39,12 @@ export function formatSurfaceInterval(
   return formatDuration(calculateSurfaceIntervalS(previousDive, nextDive) * 1000);
 }
 
-/** `28.4 m · 46 min · Air`. */
+/** `28.4 m · 46 min · Air`. A no-break space keeps `Nitrox 32` on one line. */
 export function formatDiveSummary(dive: Omit<Dive, 'samples'>, unit: DepthUnit): string {
   return [
     formatDepth(dive.maxDepthM, unit),
     formatDiveDuration(dive.durationS),
-    formatDiveGases(dive),
+    formatDiveGases(dive).replace(/ (?=\d)/g, '\u00a0'),
   ].join(' · ');
 }
 

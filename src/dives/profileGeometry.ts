@@ -10,13 +10,14 @@ import {
   DEPTH_UNIT_SYMBOLS,
   type DepthUnit,
 } from './depthUnit';
-import { downsamplePoints } from './profilePoints';
+import { downsamplePoints, type GasSwitch } from './profilePoints';
 
 const MARGIN = { top: 10, right: 10, bottom: 24, left: 44 };
 const BUCKET_WIDTH = 2;
 const DEPTH_TICK_SPACING = 40;
 const MIN_TIME_TICK_SPACING = 56;
 const TIME_LABEL_HALF_WIDTH = 20;
+const MARKER_SIZE = 18;
 const CEILING_LABEL_SIZE = { width: 48, height: 17 };
 
 interface Tick {
@@ -99,6 +100,20 @@ export function createProfileGeometry(
 }
 
 type Scales = Pick<ProfileGeometry, 'timeScale' | 'depthScale'>;
+
+/** A marker sits on the profile, or under the previous marker when the two are too close in time. */
+export function positionGasMarkers(
+  gasSwitches: GasSwitch[],
+  { plot, timeScale, depthScale }: ProfileGeometry,
+): { number: number; x: number; y: number }[] {
+  let previous = { x: -Infinity, y: 0 };
+  return gasSwitches.map(({ tS, depthM }, index) => {
+    const x = timeScale(tS);
+    const isCrowded = x - previous.x < MARKER_SIZE && previous.y + MARKER_SIZE <= plot.bottom;
+    previous = { x, y: isCrowded ? previous.y + MARKER_SIZE : depthScale(depthM) };
+    return { number: index + 1, ...previous };
+  });
+}
 
 function createPaths(
   points: CeilingPoint[],

@@ -1,10 +1,12 @@
 // The points and gas switches that a profile chart draws.
+import dcsModel from '@/assets/data/dcs-model.json';
 import type { CeilingPoint } from '@/src/decompression/simulateProfile';
 import { formatStopwatch } from '@/src/time/formatDuration';
 
 import { type DepthUnit, formatDepth } from './depthUnit';
 import type { Dive, DiveSample } from './dive';
 import { formatGasName } from './gasMix';
+import { MANUAL_PROFILE_CAPTION } from './manualDive';
 import { trimToSurfacing } from './surfacing';
 
 export interface GasSwitch {
@@ -24,6 +26,14 @@ export function listProfilePoints(dive: Dive, ceilingSeries: CeilingPoint[]): Ce
   }));
 }
 
+/** Names any part of the drawn profile that was not recorded. */
+export function describeAssumedProfile({ source, samples }: Dive, unit: DepthUnit): string | null {
+  if (source === 'manual') return MANUAL_PROFILE_CAPTION;
+  const { tS, depthM } = samples[samples.length - 1];
+  if (depthM <= dcsModel.envelope.maxLastDepthM) return null;
+  return `The log ends at ${formatDepth(depthM, unit)}, after ${formatStopwatch(tS * 1000)}. The ascent drawn from there is assumed.`;
+}
+
 /** Changes of mix or circuit between the start and surfacing. */
 export function listGasSwitches({ gas, samples }: Dive): GasSwitch[] {
   const profile = trimToSurfacing(samples);
@@ -39,9 +49,9 @@ export function listGasSwitches({ gas, samples }: Dive): GasSwitch[] {
   return gasSwitches;
 }
 
-/** `Nitrox 50 at 21 m, 24:10`. */
+/** `Nitrox 50 at 21 m, after 24:10`. */
 export function formatGasSwitch({ tS, depthM, label }: GasSwitch, unit: DepthUnit): string {
-  return `${label} at ${formatDepth(depthM, unit)}, ${formatStopwatch(tS * 1000)}`;
+  return `${label} at ${formatDepth(depthM, unit)}, after ${formatStopwatch(tS * 1000)}`;
 }
 
 /** `21:10 · 19 m · ceiling 5.4 m`. */
@@ -82,12 +92,21 @@ export function downsamplePoints<Point extends { tS: number }>(
     while (endIndex < points.length && points[endIndex].tS < bucketEndS) endIndex++;
     const bucket = points.slice(startIndex, endIndex);
     for (const measure of measures) {
-      const values = bucket.map(measure);
-      keptIndexes.add(startIndex + values.indexOf(Math.min(...values)));
-      keptIndexes.add(startIndex + values.indexOf(Math.max(...values)));
+      for (const index of findExtremeIndexes(bucket.map(measure)))
+        keptIndexes.add(startIndex + index);
     }
   }
   return [...keptIndexes].sort((left, right) => left - right).map((index) => points[index]);
+}
+
+function findExtremeIndexes(values: number[]): number[] {
+  let minIndex = 0;
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index++) {
+    if (values[index] < values[minIndex]) minIndex = index;
+    if (values[index] > values[maxIndex]) maxIndex = index;
+  }
+  return [minIndex, maxIndex];
 }
 
 function describeCircuitChange(previous: DiveSample, sample: DiveSample): string {

@@ -23,10 +23,14 @@ import {
 } from './diveFormat';
 import type { AnalyzedDive } from './diveLog';
 import { formatDiveGases } from './gasMix';
-import { MANUAL_PROFILE_CAPTION } from './manualDive';
-import { createProfileGeometry } from './profileGeometry';
+import { createProfileGeometry, positionGasMarkers } from './profileGeometry';
 import { listProfileLayers } from './profileLayers';
-import { formatGasSwitch, listGasSwitches, listProfilePoints } from './profilePoints';
+import {
+  describeAssumedProfile,
+  formatGasSwitch,
+  listGasSwitches,
+  listProfilePoints,
+} from './profilePoints';
 
 const CHART_SIZE = { width: 680, height: 170 };
 
@@ -89,11 +93,7 @@ export function renderDivesHtml(analyzedDives: AnalyzedDive[], unit: DepthUnit):
 function createChartView({ dive, result }: AnalyzedDive, unit: DepthUnit): object {
   const points = listProfilePoints(dive, result.ceilingSeries);
   const geometry = createProfileGeometry(points, { ...CHART_SIZE, unit });
-  const gasMarkers = listGasSwitches(dive).map(({ tS, depthM }, index) => ({
-    number: index + 1,
-    x: geometry.timeScale(tS),
-    y: geometry.depthScale(depthM),
-  }));
+  const gasMarkers = positionGasMarkers(listGasSwitches(dive), geometry);
   return { ...geometry, layers: listProfileLayers(geometry, lightPalette), gasMarkers };
 }
 
@@ -101,12 +101,14 @@ function createCaption({ dive, result }: AnalyzedDive, unit: DepthUnit): string 
   const sentences = listGasSwitches(dive).map(
     (gasSwitch, index) => `(${index + 1}) ${formatGasSwitch(gasSwitch, unit)}.`,
   );
-  if (dive.source === 'manual') sentences.push(MANUAL_PROFILE_CAPTION);
+  const assumption = describeAssumedProfile(dive, unit);
+  if (assumption) sentences.push(assumption);
   if (result.noAnalysisReason) {
     sentences.push('No ceiling is drawn.', NO_ANALYSIS_DESCRIPTIONS[result.noAnalysisReason]);
   } else {
     const summary = summarizeCeiling(result.ceilingSeries);
-    sentences.push(describeCeiling(summary, DEFAULT_GRADIENT_FACTORS, unit).message);
+    const { title, message } = describeCeiling(summary, DEFAULT_GRADIENT_FACTORS, unit);
+    sentences.push(summary.status === 'below_ceiling' ? `${title}. ${message}` : message);
     if (result.isLoadingIncomplete) sentences.push(INCOMPLETE_LOADING_DESCRIPTION);
   }
   return sentences.join(' ');

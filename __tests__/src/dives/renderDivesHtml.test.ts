@@ -54,6 +54,11 @@ it('says why a gauge dive has no ceiling', () => {
   );
 });
 
+it('says that the ascent of a log that ends underwater is assumed', () => {
+  const truncatedDive = { ...recordedDive, samples: recordedDive.samples.slice(0, -1) };
+  expect(renderDives([truncatedDive])).toContain('The log ends at 30 m, after 16:40. The ascent');
+});
+
 it('renders nothing for no dives', () => {
   expect(renderDives([])).toBe('');
 });
