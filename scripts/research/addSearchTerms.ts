@@ -16,7 +16,7 @@ const MIN_THEME_PASSAGE_COUNT = 5;
 const extractTerms = createTermExtractor(SYNONYM_GROUPS);
 
 export function addSearchTerms(paper: SourcePaper): PackPaper {
-  const { reference, topics } = paper;
+  const { reference } = paper;
   const expandAbbreviations = createAbbreviationExpander(paper.sections);
   const sections = paper.sections.map(({ headings, passages }) => {
     const headingTexts = headings.map((heading) => heading.replace(SECTION_NUMBER, ''));
@@ -32,10 +32,9 @@ export function addSearchTerms(paper: SourcePaper): PackPaper {
       ),
     };
   });
-  const declaredTerms = [reference.title, ...topics].flatMap(listTerms);
   return {
     reference,
-    themeTerms: [...declaredTerms, ...listRecurringTerms(sections)].join(' '),
+    themeTerms: [...listTerms(reference.title), ...listRecurringTerms(sections)].join(' '),
     sections,
   };
 }

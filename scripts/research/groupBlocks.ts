@@ -20,7 +20,7 @@ const ABBREVIATIONS =
 
 /** Such as "Signs and symptoms." or "Urchins, Stingrays, and Cone Shells." at a paragraph's start. */
 const RUN_IN_HEADING =
-  /^(([A-Z][a-z][\w-]*,?|and|of|or) )*[A-Z][a-z]+\.$|^[A-Z][a-z]+( [a-z]+){0,2}\.$/;
+  /^(([A-Z][a-z][\w-]*,?|and|of|or) )*[A-Z][a-z]+\.$|^[A-Z][a-z]+( (?!is |are |was |were |can |may |not )[a-z]+){0,2}\.$/;
 
 export function groupBlocks(blocks: TextBlock[]): SourceSection[] {
   const sections: SourceSection[] = [];

@@ -33,7 +33,7 @@ const REQUIRED_FORMS: FormRule[] = [
 const PREFERRED_FORMS: FormRule[] = [
   [/\bhow (many|much)\b|\b(rate|ratio|limit|maximum|minimum)\b/, QUANTITY],
   [/\bwhy\b|\bwhat causes?\b|\bcauses? of\b/, CAUSE],
-  [/\b(symptoms|signs)( of\b|$)/, ENUMERATION],
+  [/\b(symptoms|signs)( of\b|$)|\brecogni[sz]e\b/, ENUMERATION],
   [/\b(should|must|need|needed|recommended|allowed|ok|okay|safe)\b/, RECOMMENDATION],
 ];
 
@@ -41,7 +41,9 @@ const IMPLIED_WORDS: [questionPattern: RegExp, impliedWord: string][] = [
   [/\b(how|too) (fast|quickly|slowly)\b/, 'rate'],
   [/\bhow (soon|quickly)\b/, 'onset'],
   [/\bhow (long|many|much|deep|high)\b.* can\b/, 'maximum'],
-  [/\bhow (do you|to)\b|\bwhat (to|should .+) (do|done)\b/, 'treat'],
+  [/\bhow (do you|to)\b|\bwhat (to|do you|should .+) (do|done)\b/, 'treat'],
+  [/\b(recogni[sz]e|spot|(know|tell) (if|when)|(look|feel) like)\b/, 'symptom'],
+  [/\bwhere\b/, 'site'],
 ];
 
 const DEFINITION_QUESTION = /^(what (is|are)|whats|define|explain)\b|\b(mean|meaning|definition)\b/;

@@ -17,8 +17,8 @@ const PARTICULAR_PERSON = createPattern(
   'my|our|im|ive|i am|am i|he|hes|she|shes|his|her|him|we have|weve|theyre',
   'for me|(bit|stung|hit|cut|hurts) me',
   `^(a |the |dive )?${COMPANION}s?`,
-  '(?<!(can|could|do|should|will|would|might) )i (feel|have(?! to)|get|keep|take|suffer)',
-  'i (felt|had|got|was|think|cant|cannot|just|still|came|went|took|woke|cut|hit|hurt|lost|[a-z]{2,}[a-df-z]ed)',
+  '(?<!(can|could|do|should|will|would|might|type) )i (feel|have(?! to)|get|keep|take|suffer)',
+  '(?<!type )i (felt|had|got|was|think|cant|cannot|just|still|came|went|took|woke|cut|hit|hurt|lost|[a-z]{2,}[a-df-z]ed)',
   '(do|could|might) i have(?! to)|(could|might) i be',
 );
 
@@ -29,15 +29,18 @@ const PRESENT_EVENT = createPattern(
   'just (came|got|had|went|[a-z]{2,}[a-df-z]ed)',
   '^(please )?help(?! me understand)|please help',
   'on (deck|board)|(this|that) dive',
+  'what (do|should|can) (i|we) do(?! if| when)|should (i|we) (worry|be worried)',
+  '(is|are|about) (this|these)|^(not|stopped|isnt) (breathing|responding|moving|waking)',
   '^(feeling|feel|got|having|cant|woke)',
   '^(someone|somebody|they|(a |the |this )?(diver|swimmer|snorkeller|man|woman|child|kid|casualty|person)) (is|are|isnt|was|got|has been|cant|wont|feels?|collapsed|surfaced)',
 );
 
 const SYMPTOM = createPattern(
   '(ach|hurt|pain|sore|numb(?!er)|tingl|itch|dizz|vomit|nause|bleed|blood|cough|wheez|shiver|confus|paraly|swell|swollen|bruis|blister|collaps|faint|convuls|seiz|chok|drown|injur|cramp|blur|slur|weak|breath|headache|symptom|blotch|mottl|marbl|stagger|burn|hypotherm)[a-z]*',
-  'rash|sick|ill|unwell|tired|exhausted|drowsy|fever|vertigo|spinning|ringing|deaf|blind|blocked|pale|blue|froth|frothy|tight|stiff|funny|weird|strange|odd|wrong|acting|killing me',
+  'rash|sick|ill|unwell|tired|exhausted|drowsy|fever|vertigo|spinning|ringing|deaf|blind|blocked|pale|blue|froth|frothy|tight|stiff|funny|weird|strange|odd|wrong|acting|killing me|not (moving|waking)',
   'stung|sting|bit|bitten|bite|cut|wound|broken|stepped|trod|swallowed|inhaled|fitting',
   'unconscious|unresponsive|responding|pulse|wake|(passed|blacked) out|(throwing|threw) up|pins and needles',
+  '(i|he|she|we) (be|going to be) (ok|okay|alright|all right)|at risk|in danger',
   'cant (feel|move|walk|stand|see|hear|pee|speak)',
   '(have|has|got|is it|is this|be|am i|is he|is she|im|hes|shes|is) (an? |the )?(bends|bent|dcs|dci|decompression (sickness|illness)|([a-z]+ ){0,2}embolism|stroke|heart attack|barotrauma)',
 );

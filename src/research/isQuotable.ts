@@ -6,7 +6,8 @@ import type { PackSentence } from './packFormat';
 import type { Question } from './parseQuestion';
 import type { Passage } from './passages';
 
-const MEASUREMENT = /\d[ -](fsw|msw|feet|m|min|minutes?)\b/;
+const MEASUREMENT = /\d[ -](fsw|msw|feet|m|min|minutes?|hours?)\b/;
+const IMAGINED_DIVE = /^(A diver|Divers) (makes?|plans?|conducts?|surfaces?|ascends?)\b/;
 const MAX_PASSING_MENTION_COUNT = 2;
 
 export function isQuotable(candidate: Candidate, question: Question, library: Library): boolean {
@@ -22,12 +23,15 @@ export function isQuotable(candidate: Candidate, question: Question, library: Li
 
 /** An exercise's solution, "The diver must wait 3 hours before flying", would read as a rule. */
 function isWorkedExample({ section, sentences }: Passage): boolean {
-  const passageIndex = section.passages.indexOf(sentences);
-  return section.passages.slice(Math.max(0, passageIndex - 1), passageIndex + 1).some(isExercise);
+  const passagesSoFar = section.passages.slice(0, section.passages.indexOf(sentences) + 1);
+  return passagesSoFar.some(isExercise) && sentences.some(({ text }) => MEASUREMENT.test(text));
 }
 
+/** An exercise sets out an imagined dive, and usually ends with a question. */
 function isExercise(sentences: PackSentence[]): boolean {
-  return MEASUREMENT.test(sentences[0].text) && sentences[sentences.length - 1].text.endsWith('?');
+  const openingText = sentences[0].text;
+  const endsWithQuestion = sentences[sentences.length - 1].text.endsWith('?');
+  return (endsWithQuestion || IMAGINED_DIVE.test(openingText)) && MEASUREMENT.test(openingText);
 }
 
 /** "What is narcosis?" is not answered by a sentence that merely uses the word. */

@@ -51,7 +51,7 @@ const referenceSchema = z.object({
 
 const paperSchema = z.object({
   reference: referenceSchema,
-  /** The terms of the title and topics, and those that recur throughout the paper. */
+  /** The terms of the title, and those that recur throughout the paper. */
   themeTerms: joinedTermsSchema,
   sections: z.array(sectionSchema),
 });

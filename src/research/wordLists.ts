@@ -19,23 +19,30 @@ export const STOP_WORDS = `
  * question. They affect only the order of sentences.
  */
 export const GENERAL_WORDS = `
-  able above acceptable across actually advice advisable advise affect after afterwards ago ahead
-  allow almost along already always amount answer anyway apart appear apply appropriate arrive ask
-  avoid away back bad basic become before begin behind below benefit best better big bigger bit body
-  bring brought came carry case certain chance change check choose come common compare concern
-  consider correctly count day deal decide define definition describe difference different
-  difficult down drop during early easily easy effect end enough especially exactly example exist
-  expect experience explain fact far fast faster fastest feel felt few find fine first follow found
-  frequently gave general get getting give given go goes going gone good got great guess guideline
-  handle happen hard help helpful high higher idea ideal important improve include increase indicate
-  information inside instead involve issue keep kept kind know known large last late later lead
-  learn least leave less let level like likely little long longer look lot low lower made main make
-  many matter mean meaning method more most move much near nearly necessary need never new next no
-  normal normally now number occur often ok okay option outside over overview part patient people person
-  possible prefer probably problem proper properly put question quick quicker quickly raise reason
-  recognise recognize recommend recommendation reduce require right rule safe safely safer safest
-  said same say see seem seen serious set short show since slow slowly small sometimes soon sort
-  spot stand start stay step straight suitable suppose sure take taken tell tend term thing think
-  time took true try turn typical typically under understand until use used useful usual usually
-  wait want way well went within without work worry worth wrong
+  able above acceptable accidentally across act actual actually advice advisable advise affect after
+  afterwards ago ahead allow almost along already always amount answer anymore anyway apart
+  apparently appear apply approach appropriate arrive ask assume attempt automatically avoid away
+  back bad basic basically become before begin behind believe below benefit besides best better big
+  bigger bit body bother bring brought came carry case catch cause certain chance change check
+  choose clear come common compare completely concern consider constantly correctly count day deal
+  decide define definitely definition depend describe develop difference different difficult down
+  drop during early easily easy effect end enough especially essential eventually everybody everyone
+  everything exact exactly example exist expect experience explain extra fact far fast faster
+  fastest feel felt few find fine first follow found frequently fully further gave general get
+  getting give given go goes going gone good got great guess guideline guy handle happen hard help
+  helpful high higher hit hold home idea ideal immediately important improve include increase
+  indicate influence information inside instantly instead involve issue keep kept kick kind knew
+  know known large last late later lead learn least leave less let level like likely link list
+  little long longer look lot low lower made main make manner many matter mean meaning mention
+  method mistake more most mostly move much near nearly necessary need never new next no normal
+  normally nothing now number obvious obviously occur often ok okay option outside over overview
+  part particular patient people perhaps person place point possible possibly prefer pretty probably
+  problem produce proper properly provide purpose put question quick quicker quickly raise real
+  reason recognise recognize recommend recommendation reduce relate relationship remember require
+  result right role roughly rule safe safely safer safest said same say see seem seen sensible set
+  short show simple simply since situation slightly slow slowly small sometimes soon sort special
+  specific spot stand start stay step straight stuff suddenly suffer suggest suitable suppose sure
+  take taken tell tend term thing think time told took totally trigger trouble true try turn typical
+  typically under understand unless until use used useful usual usually various wait want way well
+  went whole wise within without work worry worth wrong
 `;

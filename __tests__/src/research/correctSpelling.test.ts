@@ -1,10 +1,10 @@
 import { correctSpelling } from '@/src/research/correctSpelling';
 
 const WORDS_BY_INITIAL = {
-  a: ['absent', 'ascent'],
-  d: ['decompression'],
-  h: ['hypothermia'],
-  p: ['past'],
+  a: 'absent ascent',
+  d: 'decompression',
+  h: 'hypothermia',
+  p: 'past',
 };
 
 it.each([
