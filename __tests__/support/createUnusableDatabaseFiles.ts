@@ -5,7 +5,7 @@ import { createTestDatabaseDriver } from './createTestDatabaseDriver';
 
 const PAGE_SIZE_BYTES = 4096;
 
-export async function createDatabaseFile(sql) {
+async function createDatabaseFile(sql) {
   const driver = createTestDatabaseDriver();
   await (await driver.openFile()).executeScript(sql);
   return driver.exportFileBytes();

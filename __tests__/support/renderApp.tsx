@@ -33,8 +33,8 @@ export async function openTab(title) {
   await advanceTime(0);
 }
 
-export async function openRoute(name, params?) {
-  act(() => navigationRef.navigate(name, params));
+export async function openRoute(name, params?, options?) {
+  act(() => navigationRef.navigate(name, params, options));
   await advanceTime(0);
 }
 

@@ -1,13 +1,11 @@
 // Bounds the wait for a promise that cannot be cancelled.
-export class TimeoutError extends Error {}
-
 export function rejectAfterTimeout<Result>(
   operation: Promise<Result>,
   timeoutMs: number,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new TimeoutError(`No result within timeoutMs=${timeoutMs}`)),
+      () => reject(new Error(`No result within timeoutMs=${timeoutMs}`)),
       timeoutMs,
     );
     operation.then(resolve, reject).finally(() => clearTimeout(timer));
