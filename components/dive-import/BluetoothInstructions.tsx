@@ -43,7 +43,7 @@ export function BluetoothInstructions({
         <DetailRow
           icon={1}
           title="Close other dive apps"
-          detail="The computer talks to one app at a time."
+          detail="Only one app can connect at a time."
         />
         <DetailRow
           icon={2}

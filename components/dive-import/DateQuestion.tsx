@@ -2,16 +2,14 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { StateMessage } from '@/components/ui/StateMessage';
 import type { Dive } from '@/src/dives/dive';
 import { formatDiveDate, formatDiveTime } from '@/src/dives/diveFormat';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useDepthUnit } from '@/src/hooks/useDepthUnit';
 
-import { describeDiveExtent } from './describeDive';
-import { DetailRow } from './DetailRow';
+import { DiveOutlineRow } from './DiveOutlineRow';
 import type { ImportHeading } from './importHeading';
 
 const QUESTION = 'Which day was this dive?';
@@ -30,7 +28,6 @@ export function DateQuestion({
   dives,
   onConfirm,
 }: DateQuestionProps): ReactElement {
-  const depthUnit = useDepthUnit();
   useAnnouncement(QUESTION);
   return (
     <ScreenLayout
@@ -43,19 +40,18 @@ export function DateQuestion({
         />
       ))}
     >
-      <StateMessage
-        icon="calendar-outline"
-        title={QUESTION}
-        message="The file’s date can be read two ways."
-      >
-        <CardContainer>
-          <DetailRow
-            icon="document-text-outline"
-            title={`${formatDiveTime(dives[0].startAt)} · ${describeDiveExtent(dives[0], depthUnit)}`}
-            detail={fileName}
-          />
-        </CardContainer>
-      </StateMessage>
+      <CardContainer>
+        <AppText role="heading" variant="instruction">
+          {QUESTION}
+        </AppText>
+        <AppText color="secondaryText">
+          The file does not say whether the day or the month comes first.
+        </AppText>
+        <DiveOutlineRow
+          dive={dives[0]}
+          title={`${formatDiveTime(dives[0].startAt)} · ${fileName}`}
+        />
+      </CardContainer>
     </ScreenLayout>
   );
 }

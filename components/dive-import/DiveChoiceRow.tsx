@@ -32,12 +32,9 @@ export function DiveChoiceRow({
       <AppText variant="bodyStrong" color={isImported ? 'secondaryText' : 'text'}>
         {start}
       </AppText>
-      <View style={styles.details}>
-        <AppText variant="caption" color="secondaryText">
-          {extent}
-        </AppText>
-        {isImported && <Badge label="Imported" tone="success" icon="checkmark" />}
-      </View>
+      <AppText variant="caption" color="secondaryText">
+        {extent}
+      </AppText>
     </View>
   );
 
@@ -49,6 +46,7 @@ export function DiveChoiceRow({
         style={styles.row}
       >
         {labels}
+        <Badge label="Imported" tone="success" />
       </CardContainer>
     );
   }
@@ -62,8 +60,8 @@ export function DiveChoiceRow({
     >
       {labels}
       <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size="hero"
+        name={isSelected ? 'checkbox' : 'square-outline'}
+        size="large"
         color={isSelected ? 'primary' : 'secondaryText'}
       />
     </PressTarget>
@@ -71,7 +69,6 @@ export function DiveChoiceRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
   labels: { flex: 1, gap: spacing.xxs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

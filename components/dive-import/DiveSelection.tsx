@@ -80,7 +80,7 @@ export function DiveSelection<Listed extends ListedDive>({
       {newChoices.length > 0 && (
         <View style={styles.countRow}>
           <AppText variant="eyebrow" color="secondaryText">
-            {selection.size} of {newChoices.length} new ticked
+            {selection.size} of {newChoices.length} ticked
           </AppText>
           <TextLink
             label={isAllSelected ? 'Untick all' : 'Tick all'}
@@ -116,7 +116,8 @@ export function DiveSelection<Listed extends ListedDive>({
 
 function DeviceCard({ device }: { device: DeviceIdentity }): ReactElement {
   const { modelName, serialNumber, firmware } = device;
-  const details = [serialNumber && `Serial ${serialNumber}`, firmware].filter(Boolean);
+  const [firmwareVersion] = firmware.split(' ');
+  const details = [serialNumber && `Serial ${serialNumber}`, firmwareVersion].filter(Boolean);
   return (
     <CardContainer>
       <DetailRow

@@ -2,19 +2,14 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { CardContainer } from '@/components/ui/CardContainer';
-import { ChipRow } from '@/components/ui/ChoiceChip';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 
 import { DetailRow } from './DetailRow';
 import type { ImportHeading } from './importHeading';
+import { SupportedFormats } from './SupportedFormats';
 import { TransferPicture } from './TransferPicture';
-
-const FORMAT_NAMES = ['UDDF', 'Subsurface', 'Shearwater', 'MacDive', 'Suunto DM', 'Diving Log'];
 
 interface FileInstructionsProps {
   heading: ImportHeading;
@@ -61,17 +56,7 @@ export function FileInstructions({
           detail="Each dive goes under its own date. Duplicates are skipped."
         />
       </CardContainer>
-      <SectionLabel>Works with</SectionLabel>
-      <CardContainer>
-        <ChipRow>
-          {FORMAT_NAMES.map((name) => (
-            <Badge key={name} label={name} />
-          ))}
-        </ChipRow>
-        <AppText variant="caption" color="secondaryText">
-          These files end in .uddf, .ssrf, .xml or .swlogdata.
-        </AppText>
-      </CardContainer>
+      <SupportedFormats />
     </ScreenLayout>
   );
 }

@@ -2,14 +2,15 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { REJECTION_DESCRIPTIONS } from '@/src/diveImport/describeReport';
 import type { RejectedFile } from '@/src/diveImport/importReport';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 import type { ImportHeading } from './importHeading';
 import { RejectedFileList } from './RejectedFileList';
+import { SupportedFormats } from './SupportedFormats';
 
 interface FileRejectionProps {
   heading: ImportHeading;
@@ -26,14 +27,9 @@ export function FileRejection({ heading, files, onChoose }: FileRejectionProps):
       {...heading}
       footer={<ActionButton label="Choose another file" icon="folder-open" onPress={onChoose} />}
     >
-      <StateMessage
-        icon="alert-circle-outline"
-        tone="warning"
-        title={title}
-        message="Saved dives are unchanged."
-      >
-        <RejectedFileList files={files} />
-      </StateMessage>
+      <Notice title={title} message="Saved dives are unchanged." />
+      <RejectedFileList files={files} />
+      <SupportedFormats />
     </ScreenLayout>
   );
 }

@@ -6,11 +6,10 @@ import { CardContainer } from '@/components/ui/CardContainer';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { groupSkippedDives, type SkipGroup } from '@/src/diveImport/describeReport';
 import type { ImportedDive, ImportReport } from '@/src/diveImport/importReport';
-import { formatDiveGases } from '@/src/dives/gasMix';
-import { useDepthUnit } from '@/src/hooks/useDepthUnit';
 
-import { describeDiveExtent, describeDiveStart } from './describeDive';
+import { describeDiveStart } from './describeDive';
 import { DetailRow } from './DetailRow';
+import { DiveOutlineRow } from './DiveOutlineRow';
 import { ExpandableList } from './ExpandableList';
 import { RejectedFileList } from './RejectedFileList';
 
@@ -68,7 +67,6 @@ function SkipGroupRow({
 }
 
 function ImportedDiveList({ dives }: { dives: ImportedDive[] }): ReactElement {
-  const depthUnit = useDepthUnit();
   const newestFirst = [...dives].sort((left, right) => (left.startAt < right.startAt ? 1 : -1));
   return (
     <CardContainer>
@@ -76,11 +74,7 @@ function ImportedDiveList({ dives }: { dives: ImportedDive[] }): ReactElement {
         items={newestFirst}
         itemsName="imported dives"
         renderItem={(dive) => (
-          <DetailRow
-            icon="water-outline"
-            title={describeDiveStart(dive.startAt)}
-            detail={`${describeDiveExtent(dive, depthUnit)} · ${formatDiveGases(dive)}`}
-          />
+          <DiveOutlineRow dive={dive} title={describeDiveStart(dive.startAt)} />
         )}
       />
     </CardContainer>

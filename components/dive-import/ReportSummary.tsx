@@ -1,13 +1,15 @@
 // The headline of an import's result, with the reason for any missing dives. It is announced.
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { CardContainer } from '@/components/ui/CardContainer';
+import { IconTile } from '@/components/ui/IconTile';
 import { summarizeReport } from '@/src/diveImport/describeReport';
 import type { DownloadOutcome } from '@/src/diveImport/downloadDives';
 import type { ImportReport } from '@/src/diveImport/importReport';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { spacing } from '@/src/ui/tokens';
 
 type Failure = NonNullable<DownloadOutcome['failure']>;
 
@@ -46,22 +48,19 @@ export function ReportSummary({ report, failure, missingCount }: ReportSummaryPr
   const hasImportedDives = report.importedDives.length > 0;
   useAnnouncement(failureText ? `${failureText.status}. ${summary}` : summary);
 
+  const tone = failureText ? 'warning' : 'success';
+  const successStatus = hasImportedDives ? 'Import finished' : 'Nothing new';
   return (
     <CardContainer>
-      {failureText ? (
-        <Badge tone="warning" icon="warning" label={failureText.status} />
-      ) : (
-        <Badge
-          tone="success"
-          icon="checkmark-circle"
-          label={hasImportedDives ? 'Import finished' : 'Nothing new'}
-        />
-      )}
-      <AppText role="heading" variant="instruction">
-        {summary}
-      </AppText>
+      <View style={styles.statusRow}>
+        <IconTile icon={failureText ? 'warning' : 'checkmark-circle'} tone={tone} />
+        <AppText role="heading" variant="heading" color={tone} style={styles.status}>
+          {failureText?.status ?? successStatus}
+        </AppText>
+      </View>
+      <AppText variant="bodyLarge">{keepCountsWithNouns(summary)}</AppText>
       {failureText && (
-        <AppText color="secondaryText">
+        <AppText variant="caption" color="secondaryText">
           {hasImportedDives && 'The imported dives are saved. '}
           {failureText.advice}
         </AppText>
@@ -69,3 +68,12 @@ export function ReportSummary({ report, failure, missingCount }: ReportSummaryPr
     </CardContainer>
   );
 }
+
+function keepCountsWithNouns(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
+const styles = StyleSheet.create({
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  status: { flex: 1 },
+});

@@ -66,7 +66,7 @@ export class FileImport {
 
   private async readFiles(files: PickedFile[]): Promise<{ dives: Dive[]; report: ImportReport }> {
     const { signal } = this.abortController;
-    const dives: Dive[] = [];
+    const parsedDives: (ParsedDive & { fileName: string })[] = [];
     let report = EMPTY_REPORT;
     for (const [fileIndex, file] of files.entries()) {
       if (signal.aborted) break;
@@ -75,7 +75,7 @@ export class FileImport {
           step: 'reading',
           fileName: file.name,
           fraction: (fileIndex + fraction) / files.length,
-          diveCount: dives.length + diveCount,
+          diveCount: parsedDives.length + diveCount,
         });
       onProgress(0, 0);
       await yieldToEventLoop();
@@ -85,10 +85,16 @@ export class FileImport {
         onProgress,
       });
       report = mergeReports(report, contents.report);
-      for (const parsedDive of contents.dives)
-        dives.push(await this.confirmDate(parsedDive, file.name));
+      for (const parsedDive of contents.dives) {
+        parsedDives.push({ ...parsedDive, fileName: file.name });
+      }
     }
     files.forEach((file) => file.release());
+
+    const dives: Dive[] = [];
+    for (const { fileName, ...parsedDive } of parsedDives) {
+      dives.push(await this.confirmDate(parsedDive, fileName));
+    }
     return { dives, report };
   }
 

@@ -58,7 +58,7 @@ export const REJECTION_DESCRIPTIONS: Record<
   },
   no_dates: { cause: 'None of its dives has a readable date.', advice: 'Export it again as UDDF.' },
   too_deep: {
-    cause: `It has a dive deeper than ${MAX_DEPTH_M} m.`,
+    cause: `It has a dive deeper than ${MAX_DEPTH_M}\u00a0m.`,
     advice: 'That is often a factory test or a sensor fault. Export again without that dive.',
   },
   truncated: {
@@ -84,8 +84,8 @@ export const REJECTION_DESCRIPTIONS: Record<
     advice: 'Export fewer dives at a time.',
   },
   too_many_samples: {
-    cause: 'One of its dives has more than 100,000 samples.',
-    advice: 'Export again without that dive.',
+    cause: 'One of its dives has too many samples.',
+    advice: 'The limit is 100,000. Export again without that dive.',
   },
   excessive_nesting: {
     cause: 'Its XML is nested far deeper than any dive log.',

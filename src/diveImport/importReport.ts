@@ -8,7 +8,7 @@ export type ImportSkipReason = SkipReason | 'duplicate' | 'overlap' | 'unreadabl
 
 export type SaveFailure = 'storage_full' | 'save_failed';
 
-export type ImportedDive = Omit<Dive, 'samples'> & { id: string };
+export type ImportedDive = Dive & { id: string };
 
 export interface ImportSkip {
   reason: ImportSkipReason;

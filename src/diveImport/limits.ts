@@ -3,7 +3,7 @@ import { DiveFileError } from './DiveFileError';
 
 export const MAX_FILE_SIZE_MB = 100;
 export const MAX_DEPTH_M = 200;
-export const MAX_SAMPLE_COUNT = 100_000;
+const MAX_SAMPLE_COUNT = 100_000;
 export const MAX_DURATION_HOURS = 48;
 
 export function assertFileSize(sizeBytes: number): void {

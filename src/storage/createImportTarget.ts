@@ -55,9 +55,8 @@ async function insertAndReport(
   let report = EMPTY_REPORT;
   for (const dive of dives) {
     const { diveIds, conflicts } = await insertDives(connection, [dive], destination);
-    const { samples, ...summary } = dive;
     report = mergeReports(report, {
-      importedDives: diveIds.map((id) => ({ ...summary, id })),
+      importedDives: diveIds.map((id) => ({ ...dive, id })),
       skippedDives: conflicts.map(({ reason }) => ({ reason, startAt: dive.startAt })),
     });
   }

@@ -96,6 +96,12 @@ describe('rejection', () => {
     ['truncated', 'half a file', writeSubsurface().slice(0, 200)],
     ['malformed', 'mismatched tags', writeSubsurface({ events: '<notes></buddy>' })],
     ['malformed', 'a reserved element name', writeSubsurface({ events: '<__proto__/>' })],
+    ['malformed', 'over 1 MB of comments in a row', '<!-- -->'.repeat(130_000)],
+    [
+      'too_many_samples',
+      'two million tags in a dive',
+      writeSubsurface({ events: '<a/><b/>'.repeat(1_000_000) }),
+    ],
     ['unknown_format', 'another root element', '<gpx></gpx>'],
     ['unknown_format', 'a known root with unknown children', '<dives><item/></dives>'],
     ['unknown_format', 'CSV', 'date,depth\n2026-03-14,<18'],

@@ -1,6 +1,7 @@
 import { toHex } from '@exodus/bytes/hex.js';
 
 import { createShortDives } from '@/__tests__/support/diveImport/createTestTarget';
+import { settlePromise } from '@/__tests__/support/diveImport/settlePromise';
 import { writeShearwaterLog } from '@/dev/fixtures/dives/writeShearwaterLog';
 import { createSimulatedFirmware } from '@/dev/stand-ins/shearwater/createSimulatedFirmware';
 import { createSimulatedTransport } from '@/dev/stand-ins/shearwater/createSimulatedTransport';
@@ -12,13 +13,6 @@ const SHUTDOWN = '2e902000';
 const [DIVE] = createShortDives(1);
 
 beforeEach(() => jest.useFakeTimers());
-
-/** Runs every timer that `promise` waits for, and resolves with its value or its error. */
-async function settlePromise(promise) {
-  const result = promise.catch((error) => error);
-  await jest.runAllTimersAsync();
-  return result;
-}
 
 /** `alterResponse` gets each request in hex, the normal response, and the requests so far. */
 async function connectToSimulator({

@@ -25,7 +25,7 @@ export function* detectXmlFormat(text: string): Generator<ParseProgress, XmlForm
   const rootTag = text.trimStart().startsWith('<') ? tags.next().value : undefined;
   if (!rootTag) throw new DiveFileError('unknown_format', 'The file has no XML root element');
 
-  const rootName = getLocalName(rootTag);
+  const rootName = getLocalName(rootTag.qualifiedName);
   const candidates = SIGNATURES.filter((signature) => signature.rootName === rootName);
   if (candidates.length === 0) {
     throw new DiveFileError('unknown_format', `No format has rootName=${rootName}`);
@@ -34,7 +34,7 @@ export function* detectXmlFormat(text: string): Generator<ParseProgress, XmlForm
 
   let pauseIndex = STEP_LENGTH;
   for (const tag of tags) {
-    const name = tag.depth === 1 ? getLocalName(tag) : null;
+    const name = tag.depth === 1 ? getLocalName(tag.qualifiedName) : null;
     const signature = candidates.find(({ childName }) => !childName || childName === name);
     if (signature) return signature.format;
     if (tag.endIndex > pauseIndex) {

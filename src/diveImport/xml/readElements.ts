@@ -1,4 +1,5 @@
 // Parses chosen elements of a large document in short fragments, so that the caller can pause.
+import { DiveFileError } from '@/src/diveImport/DiveFileError';
 import { assertSampleCount } from '@/src/diveImport/limits';
 import type { ParseProgress } from '@/src/diveImport/rawDive';
 
@@ -7,6 +8,8 @@ import { parseXmlFragment, type XmlElement } from './xmlElement';
 
 /** The number of characters that are scanned or parsed between two pauses. */
 export const STEP_LENGTH = 16_384;
+// Bounds the memory that one element can take, however its descendants are arranged.
+const MAX_ELEMENT_TAG_COUNT = 2_000_000;
 
 /** The position of an element in the document. */
 interface ElementRange {
@@ -24,14 +27,22 @@ export function* readElements(
   name: string,
 ): Generator<ParseProgress | { kind: 'element'; element: XmlElement }, void> {
   const openRanges: ElementRange[] = [];
+  let tagCount = 0;
   let pauseIndex = STEP_LENGTH;
   for (const tag of scanTags(text)) {
     if (tag.endIndex > pauseIndex) {
       pauseIndex = tag.endIndex + STEP_LENGTH;
       yield createProgress(text, (openRanges[0]?.openTag ?? tag).startIndex);
     }
-    if (openRanges.length === 0 && getLocalName(tag) !== name) continue;
+    if (openRanges.length === 0 && getLocalName(tag.qualifiedName) !== name) continue;
 
+    tagCount = openRanges.length === 0 ? 1 : tagCount + 1;
+    if (tagCount > MAX_ELEMENT_TAG_COUNT) {
+      throw new DiveFileError(
+        'too_many_samples',
+        `tagCount in <${name}> exceeds ${MAX_ELEMENT_TAG_COUNT}`,
+      );
+    }
     const closedRange = trackRange(openRanges, tag);
     if (closedRange && openRanges.length === 0) {
       yield { kind: 'element', element: yield* parseRange(text, closedRange) };

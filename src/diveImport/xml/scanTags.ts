@@ -27,7 +27,8 @@ export function* scanTags(text: string): Generator<XmlTag, void> {
   let startIndex = findNextTag(text, 0);
   while (startIndex !== -1) {
     const tag = readTag(text, startIndex, openNames.length);
-    assertWithinLimits(tag, tag.endIndex - previousEndIndex);
+    assertTokenLength(tag.endIndex - previousEndIndex);
+    assertNestingDepth(tag.depth);
     if (tag.kind === 'open') openNames.push(tag.qualifiedName);
     if (tag.kind === 'close' && openNames.pop() !== tag.qualifiedName) {
       throw new DiveFileError(
@@ -49,6 +50,7 @@ function findNextTag(text: string, fromIndex: number): number {
   let index = text.indexOf('<', fromIndex);
   while (index !== -1 && (text[index + 1] === '!' || text[index + 1] === '?')) {
     index = text.indexOf('<', skipSection(text, index));
+    assertTokenLength(index - fromIndex);
   }
   return index;
 }
@@ -84,16 +86,19 @@ function readTag(text: string, startIndex: number, openCount: number): XmlTag {
   return { kind, qualifiedName, depth: openCount, startIndex, endIndex };
 }
 
-function assertWithinLimits({ depth }: XmlTag, tokenLength: number): void {
+function assertNestingDepth(depth: number): void {
   if (depth > MAX_NESTING_DEPTH) {
     throw new DiveFileError('excessive_nesting', `depth=${depth} exceeds ${MAX_NESTING_DEPTH}`);
   }
+}
+
+function assertTokenLength(tokenLength: number): void {
   if (tokenLength > MAX_TOKEN_LENGTH) {
     throw new DiveFileError('malformed', `tokenLength=${tokenLength} exceeds ${MAX_TOKEN_LENGTH}`);
   }
 }
 
 /** The name in lower case and without its namespace prefix. */
-export function getLocalName({ qualifiedName }: XmlTag): string {
+export function getLocalName(qualifiedName: string): string {
   return qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
 }

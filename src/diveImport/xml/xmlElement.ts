@@ -4,6 +4,8 @@ import { XMLParser } from 'fast-xml-parser';
 import { DiveFileError } from '@/src/diveImport/DiveFileError';
 import { parseDecimal } from '@/src/dives/parseDecimal';
 
+import { getLocalName } from './scanTags';
+
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
 
@@ -22,7 +24,6 @@ const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
   ignorePiTags: true,
   parseTagValue: false,
   processEntities: false,
@@ -41,7 +42,7 @@ export function parseXmlFragment(fragment: string): XmlElement[] {
 function createElement(node: OrderedNode): XmlElement {
   const name = Object.keys(node)[0];
   const attributes = (node[ATTRIBUTES_KEY] ?? {}) as XmlElement['attributes'];
-  const element: XmlElement = { name: name.toLowerCase(), attributes, children: [], text: '' };
+  const element: XmlElement = { name: getLocalName(name), attributes, children: [], text: '' };
   for (const child of node[name] as OrderedNode[]) {
     if (TEXT_KEY in child) element.text += child[TEXT_KEY];
     else element.children.push(createElement(child));

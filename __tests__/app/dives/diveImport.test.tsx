@@ -1,0 +1,271 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { writeUddfDocument } from '@/__tests__/support/diveImport/xmlFixtures';
+import { advanceTime, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
+import { createFile } from '@/dev/fixtures/dives/sampleFiles';
+
+const DIVE_QUERY =
+  'SELECT start_at AS startAt, incident_id AS incidentId FROM dives JOIN dive_days ON dive_days.id = day_id';
+
+async function pressAndWait(name, durationMs = 1000) {
+  await pressControl(name);
+  await advanceTime(durationMs);
+}
+
+async function openImport(route, options) {
+  const app = await renderApp(options);
+  await openRoute(route);
+  return { ...app, listStoredDives: () => app.connection.execute(DIVE_QUERY) };
+}
+
+describe('file import', () => {
+  const openFileImport = (option) =>
+    openImport('ImportFile', { scenarios: { 'dive-file': option } });
+
+  async function importFile(option) {
+    const app = await openFileImport(option);
+    await pressAndWait('Choose files');
+    return app;
+  }
+
+  it('announces what was imported and skipped', async () => {
+    await importFile('with-skipped-dives');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      '8 imported, 1 duplicate, 1 probable duplicate, 1 without a profile',
+    );
+  });
+
+  it('lists an overlapping dive by its start', async () => {
+    await importFile('with-skipped-dives');
+    expect(screen.getByText(/Jan 2027, 14:36$/)).toBeOnTheScreen();
+  });
+
+  it('reads UTF-16 with the phone’s text decoder', async () => {
+    const bytes = new Uint8Array(Buffer.from(`\ufeff${writeUddfDocument()}`, 'utf16le'));
+    const filePicker = { pickFiles: async () => [createFile('LOG.UDDF', bytes)] };
+    await openImport('ImportFile', { serviceOverrides: { filePicker } });
+    await pressAndWait('Choose files');
+    expect(screen.getByText('Sat 14 Mar 2026, 09:30')).toBeOnTheScreen();
+  });
+
+  it('removes only its own dives on Undo', async () => {
+    const app = await importFile('several-files');
+    await pressAndWait('Done');
+    await app.changeScenarios({ 'dive-file': 'sample-dives' });
+    await openRoute('ImportFile');
+    await pressAndWait('Choose files');
+    await pressAndWait('Undo import');
+    expect(await app.listStoredDives()).toHaveLength(2);
+  });
+
+  it('says so when Undo fails', async () => {
+    const app = await importFile('several-files');
+    await app.changeScenarios({ storage: 'full' });
+    await pressAndWait('Undo import');
+    expect(screen.getByText('Could not undo')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['no-samples', 'It has no depth samples.'],
+    ['too-deep', 'It has a dive deeper than 200 m.'],
+    ['truncated', 'It is cut short.'],
+    ['unknown-format', 'It is in an unknown format.'],
+    ['database', 'It is a database, not an export.'],
+  ])('gives the cause for the rejected file %s', async (option, expectedCause) => {
+    await importFile(option);
+    expect(screen.getByText(/file could not be read/)).toBeOnTheScreen();
+    expect(screen.getByText(expectedCause)).toBeOnTheScreen();
+  });
+
+  it('stays on the first step when the picker is dismissed', async () => {
+    await importFile('cancelled');
+    expect(screen.getByRole('button', { name: 'Choose files' })).toBeEnabled();
+  });
+
+  it('stores an ambiguous date as the user confirms it', async () => {
+    const app = await importFile('ambiguous-date');
+    await pressAndWait('Thu 4 June 2026');
+    expect(await app.listStoredDives()).toMatchObject([{ startAt: '2026-06-04T11:58:49' }]);
+  });
+
+  it('gives the casualty’s last 48 hours to the incident and nothing to the log', async () => {
+    const { connection } = await renderApp();
+    await pressAndWait(/^Call local emergency/);
+    const [{ incidentId }] = await connection.execute('SELECT id AS incidentId FROM incidents');
+    await openRoute('ImportFile', { incidentId });
+    await pressAndWait('Choose files');
+    await pressAndWait('Import 5 dives');
+    expect(await connection.execute(DIVE_QUERY)).toMatchObject(Array(5).fill({ incidentId }));
+  });
+
+  describe('while the file is being read', () => {
+    async function startSlowImport(content) {
+      const bytes = new Uint8Array(Buffer.from(content));
+      const readBytes = () => new Promise((resolve) => setTimeout(resolve, 5000, bytes));
+      const filePicker = {
+        pickFiles: async () => [{ ...createFile('log.uddf', bytes), readBytes }],
+      };
+      const app = await openImport('ImportFile', { serviceOverrides: { filePicker } });
+      await pressAndWait('Choose files');
+      return {
+        ...app,
+        listCalls: () => app.connection.execute("SELECT id FROM events WHERE kind = 'call'"),
+      };
+    }
+
+    it('saves an incident event at once', async () => {
+      const app = await startSlowImport(writeUddfDocument());
+      await pressAndWait(/^Call local emergency/);
+      expect(screen.getByRole('progressbar', { name: 'Reading the file' })).toBeOnTheScreen();
+      expect(await app.listCalls()).toHaveLength(1);
+    });
+
+    it('keeps that event when the import then fails', async () => {
+      const app = await startSlowImport(writeUddfDocument().slice(0, -20));
+      await pressAndWait(/^Call local emergency/, 5000);
+      expect(screen.getByText(/file could not be read/)).toBeOnTheScreen();
+      expect(await app.listCalls()).toHaveLength(1);
+    });
+
+    it.each(['Cancel', 'Back'])('adds no dive after %s', async (buttonName) => {
+      const app = await startSlowImport(writeUddfDocument());
+      await pressAndWait(buttonName, 5000);
+      expect(await app.listStoredDives()).toEqual([]);
+    });
+  });
+
+  describe('with full storage', () => {
+    async function importIntoFullStorage() {
+      const app = await importFile('several-files');
+      await pressAndWait('Done');
+      await app.changeScenarios({ 'dive-file': 'sample-dives', storage: 'full' });
+      await openRoute('ImportFile');
+      await pressAndWait('Choose files');
+      return app;
+    }
+
+    it('names the cause', async () => {
+      await importIntoFullStorage();
+      expect(screen.getByText('The phone’s storage is full')).toBeOnTheScreen();
+    });
+
+    it('loses no saved dive', async () => {
+      const app = await importIntoFullStorage();
+      expect(await app.listStoredDives()).toHaveLength(2);
+    });
+
+    it('leaves the call bar working', async () => {
+      const app = await importIntoFullStorage();
+      const openDialer = jest.spyOn(app.services.dialer, 'dialNumber');
+      await pressAndWait(/^Call local emergency/);
+      expect(openDialer).toHaveBeenCalledTimes(1);
+    });
+
+    it('completes on retry once there is space', async () => {
+      const app = await importIntoFullStorage();
+      await app.changeScenarios({ storage: 'works' });
+      await pressAndWait('Try again');
+      expect(screen.getByText('6 imported, 2 duplicates')).toBeOnTheScreen();
+    });
+  });
+});
+
+describe('Bluetooth import', () => {
+  const DOWNLOAD_TIME_MS = 20_000;
+  const openBluetoothImport = (option) =>
+    openImport('BluetoothImport', { scenarios: { 'dive-computer': option } });
+
+  async function connectToComputer(name = /^Perdix 2/) {
+    await pressAndWait('Find the computer');
+    await pressAndWait(name, 15_000);
+  }
+
+  async function downloadAllDives(option) {
+    const app = await openBluetoothImport(option);
+    await connectToComputer();
+    await pressAndWait('Import 8 dives', DOWNLOAD_TIME_MS);
+    return app;
+  }
+
+  it('says which models need a file', async () => {
+    await openBluetoothImport('works');
+    expect(screen.getByText(/Predator, Petrel 1 and NERD 1 need a file/)).toBeOnTheScreen();
+  });
+
+  it('does not let a double tap cancel the search', async () => {
+    await openBluetoothImport('works');
+    await pressControl('Find the computer');
+    await pressAndWait('Cancel');
+    expect(screen.getByRole('button', { name: /^Perdix 2/ })).toBeOnTheScreen();
+  });
+
+  it('imports only the ticked dives', async () => {
+    const app = await openBluetoothImport('works');
+    await connectToComputer(/^Perdix 3/);
+    await pressControl(/11:05/, 'checkbox');
+    await pressAndWait('Import 7 dives', DOWNLOAD_TIME_MS);
+    expect(await app.listStoredDives()).toHaveLength(7);
+  });
+
+  it('links to settings when permission is denied', async () => {
+    const openSystemSettings = jest.fn();
+    await openImport('BluetoothImport', {
+      scenarios: { 'dive-computer': 'permission-denied' },
+      serviceOverrides: { openSystemSettings },
+    });
+    await pressAndWait('Find the computer');
+    await pressControl('Open settings');
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['permission-denied', 'Allow Bluetooth in settings'],
+    ['bluetooth-off', 'Bluetooth is off'],
+    ['nothing-found', 'No computer found'],
+  ])('explains a search that ends in %s', async (option, expectedTitle) => {
+    await openBluetoothImport(option);
+    await pressAndWait('Find the computer', 21_000);
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['never-answers', 'The computer did not answer'],
+    ['no-dives', 'No dives on this computer'],
+  ])('explains a connection that ends in %s', async (option, expectedTitle) => {
+    await openBluetoothImport(option);
+    await connectToComputer();
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  it('keeps the completed dives when stopped', async () => {
+    await openBluetoothImport('works');
+    await connectToComputer();
+    await pressControl('Import 8 dives');
+    await screen.findByText('Fetching dive 5 of 8', {}, { timeout: DOWNLOAD_TIME_MS });
+    await pressAndWait('Stop');
+    expect(screen.getByText('4 imported, 4 missing')).toBeOnTheScreen();
+  });
+
+  describe('after a dropped link', () => {
+    it('says how many dives are missing', async () => {
+      await downloadAllDives('drops-link');
+      expect(screen.getByText('3 imported, 5 missing')).toBeOnTheScreen();
+    });
+
+    it('fetches only the missing dives', async () => {
+      const app = await downloadAllDives('drops-link');
+      await app.changeScenarios({ 'dive-computer': 'works' });
+      await pressAndWait('Fetch 5 missing dives');
+      await connectToComputer();
+      expect(screen.getByText('8 imported')).toBeOnTheScreen();
+    });
+
+    it('shows a different computer’s list, with the imported dives marked', async () => {
+      await downloadAllDives('drops-link');
+      await pressAndWait('Fetch 5 missing dives');
+      await connectToComputer(/^Perdix 3/);
+      expect(screen.getAllByLabelText(/already imported$/)).toHaveLength(3);
+    });
+  });
+});
