@@ -16,6 +16,7 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TextLink } from '@/components/ui/TextLink';
 import { usePlan } from '@/src/context/PlansContext';
+import { useIsSettled } from '@/src/hooks/useIsSettled';
 import { usePdfExport } from '@/src/hooks/usePdfExport';
 import { usePlanActivation } from '@/src/hooks/usePlanActivation';
 import type { ActionPlan } from '@/src/plans/actionPlan';
@@ -52,6 +53,8 @@ function SavedPlan({ plan }: { plan: ActionPlan }): ReactElement {
   const { isActive, overridingRegion, activatePlan, deactivatePlan } = usePlanActivation(plan);
   const { printPdf, sharePdf, failure } = usePdfExport(() => buildSheetPdf(plan));
   const [isDeleting, setIsDeleting] = useState(false);
+  // "Use this plan" appears where the editor's Save button was.
+  const isSettled = useIsSettled();
 
   function editPlan(): void {
     navigation.navigate('PlanEditor', { source: { mode: 'edit', plan } });
@@ -82,7 +85,12 @@ function SavedPlan({ plan }: { plan: ActionPlan }): ReactElement {
         isActive ? (
           activeNotice
         ) : (
-          <ActionButton label="Use this plan" icon="checkmark" onPress={activatePlan} />
+          <ActionButton
+            label="Use this plan"
+            icon="checkmark"
+            isDisabled={!isSettled}
+            onPress={activatePlan}
+          />
         )
       }
       sheet={

@@ -14,6 +14,19 @@ import { useCameraPermission } from '@/src/hooks/useCameraPermission';
 
 const HEADING = { eyebrow: 'Action plans', title: 'Scan sheet' };
 
+const PERMISSION_MESSAGE = {
+  icon: 'camera-outline',
+  title: 'Allow the camera to scan',
+  message: 'Topside only reads the code on the sheet. It takes no pictures.',
+} as const;
+
+const UNAVAILABLE_MESSAGE = {
+  icon: 'videocam-off-outline',
+  tone: 'warning',
+  title: 'The camera did not start',
+  message: 'Close any app that is using it, or type the plan in from the sheet.',
+} as const;
+
 export function ScanSheetScreen({ navigation }: ScreenProps<'ScanSheet'>): ReactElement {
   const { torch, openSystemSettings } = useServices();
   const { permission, requestPermission } = useCameraPermission();
@@ -36,52 +49,21 @@ export function ScanSheetScreen({ navigation }: ScreenProps<'ScanSheet'>): React
     );
   }
 
-  if (permission !== 'granted') {
-    const allowButton =
-      permission === 'askable' ? (
-        <ActionButton label="Allow camera" onPress={requestPermission} />
-      ) : (
-        <ActionButton label="Open settings" onPress={openSystemSettings} />
-      );
-    return (
-      <ScreenLayout
-        {...HEADING}
-        footer={
-          <ButtonRow>
-            {typeInButton}
-            {allowButton}
-          </ButtonRow>
-        }
-      >
-        <StateMessage
-          icon="camera-outline"
-          title="Allow the camera to scan"
-          message="Topside only reads the code on the sheet. It takes no pictures."
-        />
-      </ScreenLayout>
-    );
-  }
-
-  if (isCameraUnavailable) {
-    const retryButton = (
-      <ActionButton label="Try again" onPress={() => setIsCameraUnavailable(false)} />
+  if (permission !== 'granted' || isCameraUnavailable) {
+    const remediesByPermission = {
+      askable: { label: 'Allow camera', onPress: requestPermission },
+      denied: { label: 'Open settings', onPress: openSystemSettings },
+      granted: { label: 'Try again', onPress: () => setIsCameraUnavailable(false) },
+    };
+    const footer = (
+      <ButtonRow>
+        {typeInButton}
+        <ActionButton {...remediesByPermission[permission]} />
+      </ButtonRow>
     );
     return (
-      <ScreenLayout
-        {...HEADING}
-        footer={
-          <ButtonRow>
-            {typeInButton}
-            {retryButton}
-          </ButtonRow>
-        }
-      >
-        <StateMessage
-          icon="videocam-off-outline"
-          tone="warning"
-          title="The camera did not start"
-          message="Close any app that is using it, or type the plan in from the sheet."
-        />
+      <ScreenLayout {...HEADING} footer={footer}>
+        <StateMessage {...(permission === 'granted' ? UNAVAILABLE_MESSAGE : PERMISSION_MESSAGE)} />
       </ScreenLayout>
     );
   }

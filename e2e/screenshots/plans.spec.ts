@@ -43,7 +43,8 @@ test('scanning and using a plan', async ({ page }) => {
   await pressControl(page, 'Sheet', 'radio');
   await captureWithText(page, 'plan-review', 'Sheet scanned');
   await pressControl(page, 'Save plan');
-  await captureWithText(page, 'plan', 'Use this plan');
+  await page.getByRole('button', { name: 'Use this plan', disabled: false }).waitFor();
+  await captureScreen(page, 'plan');
   await pressControl(page, 'Use this plan');
   await captureScreen(page, 'plan-in-use');
   await pressControl(page, 'Share PDF');

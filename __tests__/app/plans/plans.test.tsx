@@ -191,6 +191,7 @@ describe('with storage full', () => {
 describe('a saved plan', () => {
   it('stays in use after a restart', async () => {
     const app = await openSavedPlan({ localNumber: '122' });
+    await advanceTime(1000);
     await pressControl('Use this plan');
 
     await app.restartApp();
@@ -211,6 +212,7 @@ describe('a saved plan', () => {
     await openRoute('RegionPicker');
     await chooseRegion('Australia');
 
+    await advanceTime(1000);
     await pressControl('Use this plan');
 
     expect(getCallButton('local emergency')).toHaveTextContent(/123/);

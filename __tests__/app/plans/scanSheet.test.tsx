@@ -36,6 +36,7 @@ async function scanPlan(plan) {
 async function scanSaveAndUsePlan(plan) {
   const app = await scanPlan(plan);
   await pressControl('Save plan');
+  await advanceTime(1000);
   await pressControl('Use this plan');
   return app;
 }
@@ -108,6 +109,15 @@ describe('review', () => {
     await scanPlan(BOAT_PLAN);
 
     await pressControl('Save plan');
+
+    expect(screen.getByRole('button', { name: 'Call local emergency, 112' })).toBeOnTheScreen();
+  });
+
+  it('ignores the second tap of a double tap on Save, which lands on "Use this plan"', async () => {
+    await scanPlan(BOAT_PLAN);
+
+    await pressControl('Save plan');
+    await pressControl('Use this plan');
 
     expect(screen.getByRole('button', { name: 'Call local emergency, 112' })).toBeOnTheScreen();
   });
