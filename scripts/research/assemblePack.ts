@@ -24,7 +24,7 @@ interface PackOptions {
   calculateVersion: (content: string) => string;
 }
 
-/** The lowest value that refuses 90 % of the tuning questions that have no answer. */
+/** Refuses just over 90 % of the tuning questions that have no answer. */
 const COVERAGE_THRESHOLD = 0.75;
 const MAX_EXAMPLE_COUNT = 4;
 

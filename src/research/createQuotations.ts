@@ -3,7 +3,7 @@ import type { Candidate } from './findCandidates';
 import type { PackSentence, PaperReference } from './packFormat';
 import { findListIntroductionIndex } from './passages';
 
-export interface ExcerptSentence {
+interface ExcerptSentence {
   text: string;
   /** False for a sentence that is shown only as context. */
   isQuoted: boolean;

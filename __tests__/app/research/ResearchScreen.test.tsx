@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   enterText,
+  openRoute,
   openTab,
   pressControl,
   renderApp,
@@ -105,6 +106,30 @@ describe('installed pack', () => {
     await pressControl('Papers and download');
     await pressControl('Remove the library');
     await pressControl('Remove');
+    expect(screen.getByText('Take the research with you')).toBeVisible();
+  });
+});
+
+describe('Delete all data', () => {
+  async function deleteAllData() {
+    await openRoute('Settings');
+    await pressControl(/^Delete all data/);
+    await pressControl('Delete everything');
+  }
+
+  it('removes the pack', async () => {
+    await openResearchWithPack();
+    await deleteAllData();
+    await openTab('Research');
+    expect(screen.getByText('Take the research with you')).toBeVisible();
+  });
+
+  it('stops a download in progress', async () => {
+    await openResearch('slow');
+    await pressControl('Download the library');
+    await deleteAllData();
+    await advanceTime(41_000);
+    await openTab('Research');
     expect(screen.getByText('Take the research with you')).toBeVisible();
   });
 });
