@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { groupSkippedDives, type SkipGroup } from '@/src/diveImport/describeReport';
+import { sortNewestFirst } from '@/src/diveImport/diveChoices';
 import type { ImportedDive, ImportReport } from '@/src/diveImport/importReport';
 
 import { describeDiveStart } from './describeDive';
@@ -67,11 +68,10 @@ function SkipGroupRow({
 }
 
 function ImportedDiveList({ dives }: { dives: ImportedDive[] }): ReactElement {
-  const newestFirst = [...dives].sort((left, right) => (left.startAt < right.startAt ? 1 : -1));
   return (
     <CardContainer>
       <ExpandableList
-        items={newestFirst}
+        items={sortNewestFirst(dives)}
         itemsName="imported dives"
         renderItem={(dive) => (
           <DiveOutlineRow dive={dive} title={describeDiveStart(dive.startAt)} />

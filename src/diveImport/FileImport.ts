@@ -4,7 +4,7 @@ import type { Dive } from '@/src/dives/dive';
 import type { FilePicker, PickedFile } from '@/src/services/FilePicker';
 import { createStore } from '@/src/state/createStore';
 
-import { type DiveChoice, listDiveChoices } from './diveChoices';
+import { type DiveChoice, listDiveChoices, sortNewestFirst } from './diveChoices';
 import {
   EMPTY_REPORT,
   type ImportReport,
@@ -111,7 +111,11 @@ export class FileImport {
 
   /** Asks only if the file holds older dives than a doctor needs. */
   private async chooseDives(dives: Dive[]): Promise<Dive[]> {
-    const choices = listDiveChoices(dives, await this.target.listStoredDives(), true);
+    const choices = listDiveChoices(
+      sortNewestFirst(dives),
+      await this.target.listStoredDives(),
+      true,
+    );
     if (choices.every(({ isSuggested, isImported }) => isSuggested || isImported)) return dives;
     return new Promise((confirm) => this.state.setState({ step: 'choosing', choices, confirm }));
   }

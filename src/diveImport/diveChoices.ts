@@ -12,9 +12,16 @@ export interface DiveChoice<Listed extends ListedDive> {
   isSuggested: boolean;
 }
 
+export function sortNewestFirst<Listed extends ListedDive>(dives: Listed[]): Listed[] {
+  return [...dives].sort(
+    (left, right) =>
+      convertWallClockToSeconds(right.startAt) - convertWallClockToSeconds(left.startAt),
+  );
+}
+
 /**
- * Newest first. Every new dive is suggested, but for a casualty only the last 48 hours. Those count
- * back from the newest dive and not from now, because a dive computer's clock is often wrong.
+ * Suggests every new dive, but for a casualty only those within 48 hours of `dives[0]`, the latest.
+ * A computer's clock can be wrong or reset, so neither the phone's time nor a sort is used here.
  */
 export function listDiveChoices<Listed extends ListedDive>(
   dives: Listed[],
@@ -22,13 +29,11 @@ export function listDiveChoices<Listed extends ListedDive>(
   isIncident: boolean,
 ): DiveChoice<Listed>[] {
   const storedStarts = new Set(storedDives.map(({ startAt }) => startAt));
-  const sortedDives = dives
-    .map((dive) => ({ dive, startAtS: convertWallClockToSeconds(dive.startAt) }))
-    .sort((left, right) => right.startAtS - left.startAtS);
-  return sortedDives.map(({ dive, startAtS }) => {
+  return dives.map((dive) => {
     const isImported = storedStarts.has(dive.startAt);
-    const isRecent =
-      sortedDives[0].startAtS - (startAtS + dive.durationS) <= CASUALTY_HISTORY_HOURS * 3600;
+    const endS = convertWallClockToSeconds(dive.startAt) + dive.durationS;
+    const gapS = Math.abs(convertWallClockToSeconds(dives[0].startAt) - endS);
+    const isRecent = gapS <= CASUALTY_HISTORY_HOURS * 3600;
     return { dive, isImported, isSuggested: !isImported && (isRecent || !isIncident) };
   });
 }

@@ -18,7 +18,7 @@ import {
 import { isStorageFullError } from './isStorageFullError';
 
 export function createImportTarget(
-  database: Pick<AppDatabase, 'read' | 'write'>,
+  database: AppDatabase,
   destination: DiveDestination,
 ): ImportTarget {
   return {
