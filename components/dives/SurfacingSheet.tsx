@@ -6,7 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIncidentStore } from '@/src/context/IncidentContext';
-import { createLastDiveDetails, isConfirmedLastDive } from '@/src/dives/casualtyDives';
+import { createLastDiveDetails, findStatedSurfacingMs } from '@/src/dives/casualtyDives';
+import { formatDiveTime } from '@/src/dives/diveFormat';
 import type { DiveSummary } from '@/src/dives/diveLog';
 import { convertTimestampToWallClock, convertWallClockToEpochMs } from '@/src/dives/wallClock';
 import { useNow } from '@/src/hooks/useNow';
@@ -26,7 +27,7 @@ export function SurfacingSheet({ dive, details, onClose }: SurfacingSheetProps):
   const incidentStore = useIncidentStore();
   const now = useNow();
   const [surfacedAt, setSurfacedAt] = useState(() => {
-    const epochMs = isConfirmedLastDive(dive, details.lastDive) && details.lastDive?.surfacedAtMs;
+    const epochMs = findStatedSurfacingMs(dive, details.lastDive);
     return epochMs ? convertTimestampToWallClock({ ...now, epochMs }) : dive.surfacedAt;
   });
   const surfacedAtMs = convertWallClockToEpochMs(surfacedAt, now.utcOffsetMinutes);
@@ -60,7 +61,7 @@ export function SurfacingSheet({ dive, details, onClose }: SurfacingSheetProps):
       <AppText color="secondaryText">
         {dive.source === 'manual'
           ? 'The doctor will ask. Change the time if it is wrong.'
-          : 'Dive computer clocks are often wrong. Change the time if it is.'}
+          : `The log says ${formatDiveTime(dive.surfacedAt)}, but dive computer clocks are often wrong.`}
       </AppText>
       <DateTimeField
         label="Surfaced from the last dive"

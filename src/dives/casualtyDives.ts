@@ -41,3 +41,12 @@ export function isConfirmedLastDive(
 ): boolean {
   return lastDive?.attachedDive?.id === id && lastDive.attachedDive.revision === revision;
 }
+
+/** A time that the user confirmed for `dive`, or entered in the script before attaching any dive. */
+export function findStatedSurfacingMs(
+  dive: DiveSummary,
+  lastDive: LastDive | undefined,
+): number | undefined {
+  const concernsOtherDive = lastDive?.attachedDive && !isConfirmedLastDive(dive, lastDive);
+  return concernsOtherDive ? undefined : lastDive?.surfacedAtMs;
+}

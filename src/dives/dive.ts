@@ -11,7 +11,7 @@ export const AIR: GasMix = { o2: 0.21, he: 0 };
 /** A dive is `closed_circuit` if any part of it is. */
 export type DiveMode = 'open_circuit' | 'closed_circuit' | 'semi_closed' | 'gauge' | 'freedive';
 
-export type DiveSource = 'file' | 'bluetooth' | 'manual';
+type DiveSource = 'file' | 'bluetooth' | 'manual';
 
 export interface DiveSample {
   /** Seconds since `Dive.startAt`, in ascending order. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createSquareDive } from '@/__tests__/support/diveFixtures';
 import { pickTime, renderDiveLog, submitDiveForm } from '@/__tests__/support/diveScreens';
@@ -122,4 +122,18 @@ it('does not offer to change the dives of a closed incident', async () => {
   await pressControl(/^Sat 9 Jan, 12:00/);
   await screen.findByText('Tissues at surfacing');
   expect(screen.queryByRole('button', { name: /^(Edit|Delete) dive/ })).toBeNull();
+});
+
+it('puts the attached dives into the shared PDF', async () => {
+  const { connection, services } = await openIncidentDives();
+  await attachSuggestedDives();
+  await pressControl('Confirm time');
+  const [{ id: incidentId }] = await connection.execute('SELECT id FROM incidents');
+  await openRoute('Report', { incidentId });
+  await pressControl('Share PDF');
+  await waitFor(() => expect(services.pdf.sharedDocuments).toHaveLength(1));
+  expect(services.pdf.sharedDocuments[0].html.match(/Dive \d · [^<]+/g)).toEqual([
+    'Dive 1 · 8 Jan 2027, 09:00 · Hand-entered',
+    'Dive 2 · 9 Jan 2027, 12:00 · Recorded',
+  ]);
 });
