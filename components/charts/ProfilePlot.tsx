@@ -21,7 +21,7 @@ export const ProfilePlot = memo(function ProfilePlot({
   gasSwitches = [],
 }: ProfilePlotProps): ReactElement {
   const palette = usePalette();
-  const { width, height, plot, timeScale, depthScale, ceilingLabel } = geometry;
+  const { width, height, plot, ceilingLabel } = geometry;
   return (
     <Svg width={width} height={height}>
       {listProfileLayers(geometry, palette).map(({ name, path, paint }) => (
