@@ -15,6 +15,9 @@ jest.mock('expo', () => {
   };
 });
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: () => new Promise(() => undefined),
+}));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: () => new Promise(() => undefined) }));
 
 const [[RootComponent]] = registerRootComponent.mock.calls;
