@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing, type Tone, touchTarget } from '@/src/ui/tokens';
+import { spacing, type Tone } from '@/src/ui/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -37,7 +37,7 @@ export function TextLink({
   );
 }
 
-const VISIBLE_HEIGHT = 28;
+const HIT_AREA_OVERHANG = 10;
 
 const styles = StyleSheet.create({
   link: {
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    marginVertical: (VISIBLE_HEIGHT - touchTarget.minimum) / 2,
+    marginVertical: -HIT_AREA_OVERHANG,
+    paddingVertical: HIT_AREA_OVERHANG,
   },
 });
