@@ -25,6 +25,8 @@ export function Illustration({ imageRef, size = 'full' }: IllustrationProps): Re
   return (
     <View
       accessible
+      // A thumbnail sits in a labelled row, where TalkBack would make it a second focus stop.
+      aria-hidden={size === 'thumbnail'}
       role="img"
       aria-label={DESCRIPTIONS[imageRef]}
       style={[styles.panel, styles[size]]}

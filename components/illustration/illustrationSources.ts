@@ -47,6 +47,7 @@ export const ILLUSTRATION_SOURCES: Record<string, number> = {
   'cylinder-set-aside': require('@/assets/illustrations/cylinder-set-aside.svg'),
   'direct-pressure': require('@/assets/illustrations/direct-pressure.svg'),
   'diver-airway': require('@/assets/illustrations/diver-airway.svg'),
+  'diver-alongside': require('@/assets/illustrations/diver-alongside.svg'),
   'diver-ascend': require('@/assets/illustrations/diver-ascend.svg'),
   'diver-face-up': require('@/assets/illustrations/diver-face-up.svg'),
   'diver-hold-mouthpiece': require('@/assets/illustrations/diver-hold-mouthpiece.svg'),

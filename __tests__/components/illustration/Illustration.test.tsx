@@ -22,7 +22,13 @@ describe('Illustration', () => {
   it('keeps the aspect ratio at the thumbnail size', () => {
     render(<Illustration imageRef="stingray" size="thumbnail" />);
 
-    expect(screen.getByRole('img')).toHaveStyle({ width: 96, aspectRatio: 326 / 190 });
+    expect(screen.root).toHaveStyle({ width: 96, aspectRatio: 326 / 190 });
+  });
+
+  it('hides a thumbnail from screen readers', () => {
+    render(<Illustration imageRef="stingray" size="thumbnail" />);
+
+    expect(screen.queryByRole('img')).toBeNull();
   });
 });
 
