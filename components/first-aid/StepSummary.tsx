@@ -1,4 +1,4 @@
-// One numbered step of the overview. Its warnings show here too, for anyone who reads no further.
+// One numbered step of the overview, with its warnings and critical notes.
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -24,8 +24,8 @@ interface StepSummaryProps {
 
 export function StepSummary({ step, stepNumber, doneAt, onPress }: StepSummaryProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const warnings = step.notes.filter(({ kind }) => kind === 'warning');
-  const detailCount = step.notes.length - warnings.length;
+  const visibleNotes = step.notes.filter(({ kind }) => kind !== 'detail');
+  const detailCount = step.notes.length - visibleNotes.length;
   const status = doneAt
     ? `Step ${stepNumber}, done ${formatClockTime(doneAt)}`
     : `Step ${stepNumber}`;
@@ -57,8 +57,13 @@ export function StepSummary({ step, stepNumber, doneAt, onPress }: StepSummaryPr
         </View>
       </PressTarget>
       <CitationChips sourceIds={step.sourceIds} />
-      {warnings.map((warning) => (
-        <StatementItem key={warning.text} statement={warning} variant="caption" isWarning />
+      {visibleNotes.map((note) => (
+        <StatementItem
+          key={note.text}
+          statement={note}
+          variant="caption"
+          isWarning={note.kind === 'warning'}
+        />
       ))}
     </CardContainer>
   );

@@ -2,6 +2,7 @@
 import MiniSearch, { type Query } from 'minisearch';
 
 import { listCards } from './catalogue';
+import { isModifier, splitWords } from './searchWords';
 import type { Card } from './types';
 
 type CardSearch = (query: string) => Card[];
@@ -16,31 +17,22 @@ const FUZZY_RATIO = 0.25;
 const MIN_FUZZY_WORD_LENGTH = 4;
 const MIN_SCORE_RATIO = 0.1;
 const MAX_RESULT_COUNT = 8;
-const STOP_WORDS = new Set(
-  `a after an and are as at be been by can do for from got has have he help her his i in is it its
-  may me my of on or she so someone that the their them they this to very was what with`.split(
-    /\s+/,
-  ),
-);
-
-/** A lone stop word is kept, because "he" is also the start of "heart". */
-function splitWords(text: string): string[] {
-  const words =
-    text
-      .toLowerCase()
-      .replace(/['’]/g, '')
-      .match(/[a-z0-9]+/g) ?? [];
-  return words.filter((word) => words.length === 1 || !STOP_WORDS.has(word));
-}
+const MAX_PHRASE_WORD_COUNT = 5;
 
 /** A phrase is indexed without its spaces, so that "jelly fish" and "jellyfish" are one term. */
 function joinPhrase(text: string): string {
   return splitWords(text).join('');
 }
 
+/** Every run of two or more consecutive words. */
 function listQueryPhrases(words: string[]): string[] {
-  const pairs = words.slice(1).map((word, index) => words[index] + word);
-  return words.length > 2 ? [...pairs, words.join('')] : pairs;
+  const phrases: string[] = [];
+  for (let wordCount = 2; wordCount <= MAX_PHRASE_WORD_COUNT; wordCount++) {
+    for (let start = 0; start + wordCount <= words.length; start++) {
+      phrases.push(words.slice(start, start + wordCount).join(''));
+    }
+  }
+  return phrases;
 }
 
 /** Levenshtein distance counts swapped letters as two edits, too many for a short word. */
@@ -51,15 +43,38 @@ function listTranspositions(word: string): string[] {
 }
 
 /** Takes the strictest reading that matches, so that "shark" does not also find "sharp". */
-function createWordQuery(index: MiniSearch, word: string): Query {
+function resolveWord(index: MiniSearch, word: string): { query: Query; correctedWord: string } {
   const queries: Query[] = [
     word,
     { queries: [word], prefix: true, fields: Object.keys(WORD_FIELD_BOOSTS) },
   ];
   if (word.length >= MIN_FUZZY_WORD_LENGTH) {
-    queries.push({ queries: listTranspositions(word) }, { queries: [word], fuzzy: FUZZY_RATIO });
+    queries.push(
+      { queries: listTranspositions(word) },
+      { queries: [word], fuzzy: 1 },
+      { queries: [word], fuzzy: FUZZY_RATIO },
+    );
   }
-  return queries.find((query) => index.search(query).length > 0) ?? word;
+  for (const query of queries) {
+    const [bestResult] = index.search(query);
+    if (bestResult) return { query, correctedWord: bestResult.terms[0] };
+  }
+  return { query: word, correctedWord: word };
+}
+
+function createQuery(index: MiniSearch, text: string): Query {
+  const words = splitWords(text);
+  const readings = words.map((word) => resolveWord(index, word));
+  // A lone modifier is kept, so that results appear while "not breathing" is being typed.
+  const wordQueries = readings
+    .filter(({ correctedWord }) => words.length === 1 || !isModifier(correctedWord))
+    .map(({ query }) => query);
+  // "jelly fish" is a phrase as typed; "not breating" only once corrected.
+  const phrases = new Set([
+    ...listQueryPhrases(words),
+    ...listQueryPhrases(readings.map(({ correctedWord }) => correctedWord)),
+  ]);
+  return { queries: [...wordQueries, ...phrases] };
 }
 
 /** Cards with equal scores keep the order of `cards`. */
@@ -82,10 +97,7 @@ export function createCardSearch(cards: Card[]): CardSearch {
   );
 
   return (query) => {
-    const words = splitWords(query);
-    const results = index.search({
-      queries: [...words.map((word) => createWordQuery(index, word)), ...listQueryPhrases(words)],
-    });
+    const results = index.search(createQuery(index, query));
     return results
       .filter(({ score }) => score >= results[0].score * MIN_SCORE_RATIO)
       .sort((left, right) => right.score - left.score || left.id - right.id)

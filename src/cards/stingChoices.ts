@@ -54,6 +54,8 @@ export const SIGN_CHOICES: StingChoice[] = [
     imageRef: 'breathless',
     cardKey: 'anaphylaxis',
   },
+  { label: 'Blood spurting or pouring', imageRef: 'direct-pressure', cardKey: 'severe-bleeding' },
+  { label: 'No response, and not breathing normally', imageRef: 'cpr-cycle', cardKey: 'cpr-adult' },
 ];
 
 /** Register row box-jellyfish.sign-3 sends an unidentified sting in the tropics to the box card. */

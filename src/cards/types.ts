@@ -20,7 +20,8 @@ export type CardLink =
   | { kind: 'neuro_exam' };
 
 interface CardNote extends Statement {
-  kind: 'detail' | 'warning';
+  /** The overview omits only a `detail`. A `critical` note rewords a Critical row. */
+  kind: 'detail' | 'critical' | 'warning';
   /** For a technique that the step's own picture does not show. */
   imageRef?: string;
   link?: CardLink;

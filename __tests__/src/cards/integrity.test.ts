@@ -7,7 +7,7 @@ import {
   listTopicRows,
 } from '@/__tests__/support/evidenceRegister';
 import { listStatements } from '@/__tests__/support/listStatements';
-import { listCards } from '@/src/cards/catalogue';
+import { getCard, listCards } from '@/src/cards/catalogue';
 import { formatSourceLabel, getOrderedSources } from '@/src/cards/sources';
 
 const MAX_STEP_COUNT = 8;
@@ -42,9 +42,12 @@ function listLinks(card) {
 }
 
 describe('catalogue', () => {
-  it('lists each of the 30 card files once, under its file name', () => {
+  it('has 30 cards', () => {
+    expect(cards).toHaveLength(30);
+  });
+
+  it('lists each card file once, under its file name', () => {
     const fileNames = readdirSync('assets/data/cards');
-    expect(fileNames).toHaveLength(30);
     expect(cards.map(({ key }) => `${key}.json`).sort()).toEqual(fileNames.sort());
   });
 
@@ -71,6 +74,11 @@ describe('catalogue', () => {
       'treatment',
       steps.flatMap((step) => step.treatment ?? []),
       ['adrenaline', 'oxygen', 'tourniquet'],
+    ],
+    [
+      'note kind',
+      steps.flatMap((step) => step.notes).map(({ kind }) => kind),
+      ['critical', 'detail', 'warning'],
     ],
     ['equipment', steps.flatMap((step) => step.equipment ?? []), ['aed', 'kit', 'oxygen']],
     [
@@ -145,6 +153,34 @@ describe('coverage of the register', () => {
     expect(prohibitions.filter(({ kind }) => kind !== 'warning')).toEqual([]);
   });
 
+  it('puts no Critical row in a detail, which the overview omits', () => {
+    const criticalDetails = citedStatements.filter(
+      ({ kind, factKeys }) =>
+        kind === 'detail' && factKeys.some((key) => getRegisterRow(key).isCritical),
+    );
+    expect(criticalDetails).toEqual([]);
+  });
+
+  // On any later step, each of these rows would come after the harm or after a long wait.
+  it.each([
+    ['box-jellyfish.10', 'box-jellyfish', 'get-out'],
+    ['venomous-spines.14', 'venomous-spines', 'get-out'],
+    ['bluebottle-jellyfish.8', 'bluebottle-jellyfish', 'get-out'],
+    ['paralysing-venom.8', 'paralysing-venom', 'keep-still'],
+    ['burns.7', 'burns', 'cool'],
+    ['fractures.8', 'fractures', 'keep-still'],
+    ['head-spinal-injury.14', 'head-spinal-injury', 'keep-still'],
+    ['severe-bleeding.25', 'severe-bleeding', 'press'],
+  ])('shows %s early, on %s/%s', (factKey, cardKey, stepKey) => {
+    const { notes } = getCard(cardKey).steps.find(({ key }) => key === stepKey);
+    expect(notes.flatMap(({ factKeys }) => factKeys)).toContain(factKey);
+  });
+
+  it('names the injection site on the first step that offers adrenaline', () => {
+    const step = getCard('anaphylaxis').steps.find(({ treatment }) => treatment === 'adrenaline');
+    expect(step.text).toContain('outer thigh');
+  });
+
   it.each(cards)('keeps the actions of $key in the order of the register', (card) => {
     const actionKeys = card.steps
       .map(({ factKeys }) => factKeys[0])
@@ -215,14 +251,33 @@ describe('links', () => {
     expect(cprSteps.filter(({ links }) => !links?.some(({ kind }) => kind === 'cpr'))).toEqual([]);
   });
 
-  it.each(['drowning', 'decompression-illness', 'cpr-child-infant', 'paralysing-venom'])(
-    'opens the prompter with breaths from %s',
+  it('links to the call script from every step that says to call', () => {
+    const callSteps = steps.filter(({ text }) => /call the emergency services/i.test(text));
+    expect(callSteps.filter(({ links }) => !links?.some(({ kind }) => kind === 'script'))).toEqual(
+      [],
+    );
+  });
+
+  it.each(['recovery-position', 'unconscious-diver', 'drowning'])(
+    'links to decompression illness from %s, for a diver who surfaced unconscious',
     (cardKey) => {
-      const card = cards.find(({ key }) => key === cardKey);
-      const cprLinks = listLinks(card).filter(({ kind }) => kind === 'cpr');
-      expect(cprLinks.filter((link) => !link.requiresBreaths && !link.withOpeningBreaths)).toEqual(
-        [],
-      );
+      expect(listLinks(getCard(cardKey))).toContainEqual({
+        kind: 'card',
+        cardKey: 'decompression-illness',
+      });
     },
   );
+
+  it.each([
+    'drowning',
+    'decompression-illness',
+    'cpr-child-infant',
+    'paralysing-venom',
+    'oxygen-toxicity-seizure',
+  ])('opens the prompter with breaths from %s', (cardKey) => {
+    const cprLinks = listLinks(getCard(cardKey)).filter(({ kind }) => kind === 'cpr');
+    expect(cprLinks.filter((link) => !link.requiresBreaths && !link.withOpeningBreaths)).toEqual(
+      [],
+    );
+  });
 });

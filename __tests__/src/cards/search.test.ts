@@ -17,6 +17,8 @@ it.each([
   ['not breathing', 'cpr-adult'],
   ['EpiPen', 'anaphylaxis'],
   ['slurred speech', 'stroke'],
+  ['chest pain', 'heart-attack'],
+  ['came up too fast', 'decompression-illness'],
   ['he stood on a sea urchin', 'venomous-spines'],
 ])('ranks the card for the lay words "%s" first', (query, expectedCardKey) => {
   expect(searchCardKeys(query)[0]).toBe(expectedCardKey);
@@ -30,8 +32,32 @@ it.each([
   ['brun', 'burns'],
   ['anafylaxis', 'anaphylaxis'],
   ['heartattack', 'heart-attack'],
+  ['not breating', 'cpr-adult'],
 ])('ranks the card for the misspelling "%s" first', (query, expectedCardKey) => {
   expect(searchCardKeys(query)[0]).toBe(expectedCardKey);
+});
+
+it.each([
+  ['doesn’t breathe', 'not breathing'],
+  ['trouble breathing', 'can not breathe'],
+  ['ears hurt', 'ear pain'],
+  ['paralyzed', 'paralysed'],
+])('finds the same cards for "%s" as for "%s"', (query, synonymousQuery) => {
+  expect(searchCardKeys(query)).toEqual(searchCardKeys(synonymousQuery));
+});
+
+it.each([
+  'knee hurts after diving',
+  'confused after diving',
+  'vomiting after a dive',
+  'back pain after scuba',
+  'diver feels sick',
+])('ranks decompression illness first for "%s"', (query) => {
+  expect(searchCardKeys(query)[0]).toBe('decompression-illness');
+});
+
+it('does not match a card on a modifier alone', () => {
+  expect(searchCardKeys('can’t hear')).toEqual(['ear-sinus-barotrauma']);
 });
 
 it('finds both jellyfish cards when the word is split', () => {

@@ -12,7 +12,7 @@ it('falls back to the first step for a key that the card no longer has', () => {
 
 it('names the card, the position and the step in the event text', () => {
   expect(createStepEvent(getCard('decompression-illness'), 3).text).toBe(
-    'Decompression illness, step 4 of 8: Keep the diver lying flat',
+    'Decompression illness, step 4 of 8: Keep the diver lying flat, unless breathing is difficult',
   );
 });
 
