@@ -1,6 +1,6 @@
 // The grid of life-saving guides, above every card in its group.
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 
 import { ActionTile } from '@/components/ui/ActionTile';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -11,45 +11,56 @@ import { CardRow } from './CardRow';
 import { StingChooserRow } from './StingChooserRow';
 
 const GUIDES = [
-  { cardKey: 'cpr-adult', title: 'Not breathing', subtitle: 'CPR and AED', icon: 'heart' },
-  { cardKey: 'drowning', title: 'Pulled from water', subtitle: 'Drowning', icon: 'help-buoy' },
   {
-    cardKey: 'decompression-illness',
+    params: { cardKey: 'cpr-adult' },
+    title: 'Not breathing',
+    subtitle: 'CPR and AED',
+    icon: 'heart',
+  },
+  {
+    params: { cardKey: 'drowning', stepKey: 'start-resuscitation' },
+    title: 'Pulled from water',
+    subtitle: 'Drowning',
+    icon: 'help-buoy',
+  },
+  {
+    params: { cardKey: 'decompression-illness' },
     title: 'Unwell after a dive',
     subtitle: 'The bends',
     icon: 'body',
   },
   {
-    cardKey: 'severe-bleeding',
+    params: { cardKey: 'severe-bleeding' },
     title: 'Heavy bleeding',
     subtitle: 'Pressure, tourniquet',
     icon: 'water',
   },
   {
-    cardKey: 'choking-adult-child',
+    params: { cardKey: 'choking-adult-child' },
     title: 'Choking',
     subtitle: 'Back blows, thrusts',
     icon: 'hand-left',
   },
   {
-    cardKey: 'anaphylaxis',
+    params: { cardKey: 'anaphylaxis' },
     title: 'Allergic reaction',
     subtitle: 'Adrenaline injector',
     icon: 'eyedrop',
   },
 ] as const;
 
-export function CardCatalogue(): ReactElement {
+// Memoised, because the list screen stays mounted and renders again on every incident event.
+export const CardCatalogue = memo(function CardCatalogue(): ReactElement {
   const navigation = useNavigation();
   return (
     <>
       <TileGrid columnCount={2}>
-        {GUIDES.map(({ cardKey, ...tileProps }) => (
+        {GUIDES.map(({ params, ...tileProps }) => (
           <ActionTile
-            key={cardKey}
+            key={params.cardKey}
             {...tileProps}
             tone="emergency"
-            onPress={() => navigation.navigate('Card', { cardKey })}
+            onPress={() => navigation.navigate('Card', params)}
           />
         ))}
       </TileGrid>
@@ -64,4 +75,4 @@ export function CardCatalogue(): ReactElement {
       ))}
     </>
   );
-}
+});

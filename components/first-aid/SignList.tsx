@@ -8,7 +8,7 @@ import type { Statement } from '@/src/cards/types';
 
 import { StatementItem } from './StatementItem';
 
-const COLLAPSED_SIGN_COUNT = 3;
+const COLLAPSED_SIGN_COUNT = 5;
 
 export function SignList({ signs }: { signs: Statement[] }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);

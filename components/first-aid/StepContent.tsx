@@ -33,10 +33,11 @@ export function StepContent({ cardKey, step }: StepContentProps): ReactElement {
 
   return (
     <CardContainer>
-      <StepHeading step={step} />
-      {leadingLinks.map((link, index) => (
-        <CardLinkButton key={index} link={link} />
-      ))}
+      <StepHeading step={step}>
+        {leadingLinks.map((link, index) => (
+          <CardLinkButton key={index} link={link} />
+        ))}
+      </StepHeading>
       {equipment.map((item) => (
         <EquipmentLocation key={item} equipment={item} />
       ))}

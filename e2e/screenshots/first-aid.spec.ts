@@ -90,7 +90,7 @@ test('treatments and countdowns', async ({ page }) => {
   await pressControl(page, 'Cancel timer');
   await closeCard(page);
 
-  await openStep(page, 'Severe allergic reaction', 3);
+  await openStep(page, 'Severe allergic reaction', 2);
   await pressControl(page, 'Adrenaline given');
   await captureScreen(page, 'card-treatment');
   await page.clock.setSystemTime(Date.now() + 13 * 60_000);
@@ -114,6 +114,22 @@ test('steps with an active plan', async ({ page }) => {
 
   await openStep(page, 'Heart attack', 4);
   await captureScreen(page, 'card-step-warnings');
+});
+
+test('open incident and the longest steps', async ({ page }) => {
+  await pressControl(page, /^Pulled from water/);
+  await captureScreen(page, 'card-step-drowning');
+  await pressControl(page, 'Start an incident to log steps');
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'cards-list-incident');
+  await pressControl(page, /^Unwell after a dive/);
+  await captureScreen(page, 'card-step-two-links');
+  await pressControl(page, 'Back');
+  await openStep(page, 'Severe bleeding', 4);
+  await captureScreen(page, 'card-step-tourniquet');
+  await pressControl(page, 'Signs and all steps');
+  await scrollToText(page, 'Step 4');
+  await captureScreen(page, 'card-overview-critical-notes');
 });
 
 test('all sources', async ({ page }) => {

@@ -15,11 +15,17 @@ function selectEvents(app) {
 }
 
 describe('paging', () => {
+  it('moves to the next step', async () => {
+    await openStep('shock');
+    await pressControl('Next');
+
+    expect(screen.getByText('Step 2 of 7')).toBeVisible();
+  });
+
   it('records nothing with no incident open', async () => {
     const app = await openStep('shock');
     await pressControl('Next');
 
-    expect(screen.getByText('Step 2 of 7')).toBeVisible();
     expect(await selectEvents(app)).toEqual([]);
   });
 
@@ -60,7 +66,7 @@ describe('with an incident started from the step', () => {
       {
         kind: 'card_step',
         ref_id: 'anaphylaxis/inject',
-        text: 'Severe allergic reaction, step 3 of 8: Inject into the outer thigh',
+        text: 'Severe allergic reaction, step 2 of 7: Use their adrenaline (epinephrine) injector now, into the outer thigh',
       },
     ]);
   });
@@ -75,14 +81,14 @@ describe('with an incident started from the step', () => {
     await pressControl('Done');
     await pressControl('Done');
 
-    expect(screen.getByText('Step 4 of 8')).toBeVisible();
+    expect(screen.getByText('Step 3 of 7')).toBeVisible();
   });
 
   it('shows the time of a done step in the overview', async () => {
     await pressControl('Done');
     await pressControl('Signs and all steps');
 
-    expect(screen.getByText('Step 3, done 14:32')).toBeVisible();
+    expect(screen.getByText('Step 2, done 14:32')).toBeVisible();
   });
 });
 

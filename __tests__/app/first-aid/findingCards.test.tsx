@@ -21,6 +21,12 @@ describe('card list', () => {
     expect(screen.getByText('Step 1 of 8')).toBeVisible();
   });
 
+  it('skips the rescue for someone already pulled from the water', async () => {
+    await pressControl(/^Pulled from water/);
+
+    expect(screen.getByText('No response and not breathing normally? Start CPR')).toBeVisible();
+  });
+
   it('opens the signs of a card found by a misspelt word', async () => {
     await enterText('Search first aid', 'chocking');
     await pressControl(/^Choking: adult or child/);
@@ -42,6 +48,25 @@ describe('card list', () => {
   });
 });
 
+describe('card list after "Start incident"', () => {
+  beforeEach(async () => {
+    await pressControl('Start incident');
+    await pressControl('Start and see first aid');
+  });
+
+  it('leads to the open incident', async () => {
+    await pressControl('Open incident');
+
+    expect(screen.getByText('Give first aid')).toBeVisible();
+  });
+
+  it('leads to the call script', async () => {
+    await pressControl('Call script');
+
+    expect(screen.getByText(/This is a medical emergency/)).toBeVisible();
+  });
+});
+
 describe('overview', () => {
   beforeEach(() => openRoute('CardOverview', { cardKey: 'decompression-illness' }));
 
@@ -54,6 +79,10 @@ describe('overview', () => {
 
   it('shows the warnings of each step', () => {
     expect(screen.getByText('Do not take the diver back underwater to recompress.')).toBeVisible();
+  });
+
+  it('shows the critical notes of each step', () => {
+    expect(screen.getByText('Unconscious but breathing? Use the recovery position.')).toBeVisible();
   });
 
   it('continues from the step that was open', async () => {
