@@ -1,6 +1,6 @@
 // The CPR prompter's screen. The session itself lives in CprSessionProvider.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { BeatCounter } from '@/components/cpr/BeatCounter';
@@ -18,14 +18,16 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { getCprFigures } from '@/src/cards/cprFigures';
 import { useCprControls } from '@/src/hooks/useCprControls';
-import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { spacing } from '@/src/ui/tokens';
+
+const MIN_WIDTH_FOR_AGE_IN_TITLE_BAR = 320;
 
 export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
   const { status, options, withOpeningBreaths, changeOptions, startSession, stopSession } =
     useCprControls(route.params);
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isAgeInTitleBar = width / fontScale >= MIN_WIDTH_FOR_AGE_IN_TITLE_BAR;
   const isShortScreen = useIsShortScreen();
 
   const modeControl = <ModeControl options={options} onChange={changeOptions} />;
@@ -37,7 +39,7 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
   return (
     <ScreenLayout
       title="CPR"
-      titleAccessory={!isLargeText && <View style={styles.ageControl}>{ageControl}</View>}
+      titleAccessory={isAgeInTitleBar && <View style={styles.ageControl}>{ageControl}</View>}
       scrollKey={status}
       footer={
         status === 'running' ? (
@@ -57,7 +59,7 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
         </PressTarget>
       )}
       <SoundFailureNotice />
-      {isLargeText && ageControl}
+      {!isAgeInTitleBar && ageControl}
       <TechniqueCue age={options.age} />
       <CprReminder />
       {isShortScreen && modeControl}

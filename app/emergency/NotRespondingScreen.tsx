@@ -51,7 +51,7 @@ export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>
       />
       <BreathingAnswer
         answer="Yes"
-        outcome="Opens the recovery position"
+        outcome="Normal breathing: recovery position"
         icon="checkmark-circle"
         tone="primary"
         onPress={() => navigation.navigate('Card', { cardKey: 'recovery-position' })}

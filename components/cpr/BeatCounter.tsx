@@ -24,6 +24,7 @@ const MIN_DIAMETER = 204;
 const MAX_DIAMETER = 300;
 /** The height that the rest of the screen needs in order not to scroll. */
 const RESERVED_HEIGHT = 610;
+const UNSCALED_TEXT_DIAMETER = 236;
 const RING_WIDTH = 24;
 
 export function BeatCounter(): ReactElement {
@@ -43,7 +44,9 @@ export function BeatCounter(): ReactElement {
         color={palette[tone].text}
       />
       <Animated.View style={[styles.disc, { backgroundColor: palette[tone].fill }, pulseStyle]}>
-        <CounterText beat={beat} />
+        <View style={[styles.text, { transform: [{ scale: diameter / UNSCALED_TEXT_DIAMETER }] }]}>
+          <CounterText beat={beat} />
+        </View>
       </Animated.View>
     </View>
   );
@@ -80,7 +83,7 @@ function CounterText({ beat }: { beat: CprBeat | null }): ReactElement {
   if (beat.phase === 'compressions') {
     return (
       <>
-        <AppText variant="counter" isTabular {...textProps} style={styles.count}>
+        <AppText variant="counter" {...textProps} style={styles.count}>
           {beat.count}
         </AppText>
         <AppText variant="heading" {...textProps}>
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  text: { alignItems: 'center' },
   // Digits have no descender, so their line box leaves more room than the disc can spare.
   count: { marginVertical: -8 },
 });

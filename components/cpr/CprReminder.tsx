@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   line: {
     minHeight: touchTarget.minimum,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
@@ -84,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.icon,
     borderWidth: 1,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: '50%' },
 });

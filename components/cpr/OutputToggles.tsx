@@ -80,7 +80,7 @@ function OutputToggle({ label, icon, isOn, onChange }: OutputToggleProps): React
       style={[styles.toggle, isOn && styles.activeToggle]}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="label" color={color} isCentered>
+      <AppText variant="label" color={color} isCentered maxFontSizeMultiplier={1.5}>
         {label} {isOn ? 'on' : 'off'}
       </AppText>
     </PressTarget>

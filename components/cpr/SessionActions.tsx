@@ -18,18 +18,18 @@ export function SessionActions({ onStop }: { onStop: () => void }): ReactElement
     <>
       {isOpening && (
         <GuardedButton
-          label="I can’t give breaths"
-          appearance="outline"
-          onPress={() => prompter.changeOptions({ mode: 'hands_only' })}
+          label="Start compressions"
+          tone="emergency"
+          onPress={() => prompter.startCompressions()}
         />
       )}
       <View style={styles.row}>
         {isOpening ? (
           <GuardedButton
-            key="compressions"
-            label="Start compressions"
-            tone="emergency"
-            onPress={() => prompter.startCompressions()}
+            key="hands-only"
+            label="I can’t give breaths"
+            appearance="outline"
+            onPress={() => prompter.changeOptions({ mode: 'hands_only' })}
           />
         ) : (
           <GuardedButton
@@ -74,7 +74,7 @@ function StopButton({ onStop }: { onStop: () => void }): ReactElement {
       icon="stop"
       tone="neutral"
       onPress={() => setIsConfirming(true)}
-      style={styles.button}
+      style={styles.stopButton}
     />
   );
 }
@@ -83,4 +83,5 @@ const styles = StyleSheet.create({
   // Unlike ButtonRow this never wraps, so Stop stays under the finger for its second tap.
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
+  stopButton: { flexGrow: 1 },
 });

@@ -42,7 +42,7 @@ export function TechniqueCue({ age }: { age: CprAge }): ReactElement {
     <CardContainer style={[styles.card, hasPicture && styles.cardWithPicture]}>
       {hasPicture && <Illustration imageRef={cue.imageRef} size="thumbnail" />}
       <View style={styles.labels}>
-        <AppText variant="bodyStrong" isCentered={!hasPicture}>
+        <AppText variant={hasPicture ? 'bodyStrong' : 'label'} isCentered={!hasPicture}>
           {cue.position}
         </AppText>
         <AppText variant={hasPicture ? 'body' : 'caption'} isCentered={!hasPicture}>

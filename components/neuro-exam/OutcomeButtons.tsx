@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useIsSettled } from '@/src/hooks/useIsSettled';
 import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
@@ -43,7 +44,7 @@ export function OutcomeButtons({ step, onSave, onAbnormal }: OutcomeButtonsProps
 
   return (
     <>
-      <View style={styles.row}>
+      <ButtonRow>
         <ActionButton
           label={NEURO_OUTCOME_LABELS.normal}
           {...OUTCOME_APPEARANCES.normal}
@@ -57,7 +58,7 @@ export function OutcomeButtons({ step, onSave, onAbnormal }: OutcomeButtonsProps
           onPress={onAbnormal}
         />
         {isSingleRow && notDoneButton}
-      </View>
+      </ButtonRow>
       {!isSingleRow && (
         <View style={styles.row}>
           {notDoneButton}

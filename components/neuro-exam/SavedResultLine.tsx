@@ -18,7 +18,12 @@ export function SavedResultLine({ exam }: { exam: NeuroExam }): ReactElement | n
   if (!text) return null;
   return (
     <View style={styles.line}>
-      <AppText variant="caption" color="secondaryText" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         {text}
       </AppText>
       <TextLink label="Undo" icon="arrow-undo-outline" onPress={exam.undoResult} />

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import type { NeuroExam } from '@/src/hooks/useNeuroExam';
 import { createThemedStyles } from '@/src/hooks/usePalette';
 import {
@@ -49,6 +50,7 @@ interface StepHistoryRowProps {
 
 function StepHistoryRow({ history, onPress }: StepHistoryRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { step, results, trend } = history;
   const latestResult = results.at(-1);
   const action = latestResult ? 'Repeat' : 'Test';
@@ -72,9 +74,11 @@ function StepHistoryRow({ history, onPress }: StepHistoryRowProps): ReactElement
             </AppText>
           )}
         </View>
-        <AppText variant="label" color="primary">
-          {action}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="label" color="primary">
+            {action}
+          </AppText>
+        )}
         <Icon name="chevron-forward" size="small" color="primary" />
       </View>
       {latestResult && (

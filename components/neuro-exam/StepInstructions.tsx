@@ -14,7 +14,7 @@ import { CitedStatements, StatementPanel } from './CitedStatements';
 export function StepInstructions({ step }: { step: NeuroStep }): ReactElement {
   const { standingWarning, instructions, cautions, abnormalSigns } = step;
   const isShortScreen = useIsShortScreen();
-  // A step with several tests is set smaller, so that its abnormal signs stay in view.
+  // A step with several tests is set smaller, so that all of them are in view.
   const hasSeveralTests = instructions.length > 1;
   const picture = (
     <View style={hasSeveralTests && !isShortScreen && styles.smallPicture}>

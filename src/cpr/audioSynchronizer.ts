@@ -27,7 +27,7 @@ export function startAudioSynchronizer(
 ): () => void {
   let requestedTrackName: string | null = null;
   let requestedAtMs = 0;
-  let isRequestUnchecked = false;
+  let isAfterCorrection = false;
   let seekLatencyMs = 0;
   let isStopped = false;
   let checkTimer: ReturnType<typeof setTimeout>;
@@ -35,7 +35,7 @@ export function startAudioSynchronizer(
   function requestPlayback(track: MetronomeTrack, positionMs: number): void {
     requestedTrackName = track.name;
     requestedAtMs = getNowMs();
-    isRequestUnchecked = true;
+    isAfterCorrection = false;
     metronome.play(track, (positionMs + seekLatencyMs) % track.durationMs).catch(() => {
       if (!isStopped) onFailureChange(true);
     });
@@ -52,12 +52,14 @@ export function startAudioSynchronizer(
     if (actualPositionMs === null) return requestPlayback(track, positionMs);
 
     const lagMs = calculateLagMs(positionMs, actualPositionMs, track.durationMs);
-    // The lag straight after a seek is the player's latency, so the next seek aims that far ahead.
-    if (isRequestUnchecked) {
+    // The lag left by a correction is the player's seek latency, so the next aims that far ahead.
+    // The lag after a start is no such measure, because it includes loading the file.
+    if (isAfterCorrection) {
       seekLatencyMs = Math.min(Math.max(seekLatencyMs + lagMs, 0), MAX_SEEK_LATENCY_MS);
     }
-    isRequestUnchecked = false;
-    if (Math.abs(lagMs) > MAX_LAG_MS) requestPlayback(track, positionMs);
+    const needsCorrection = Math.abs(lagMs) > MAX_LAG_MS;
+    if (needsCorrection) requestPlayback(track, positionMs);
+    isAfterCorrection = needsCorrection;
   }
 
   synchronizePlayback();

@@ -40,11 +40,11 @@ it.each([0.998, 1.002])('keeps a player of speed %f within 70 ms of the count', 
   expect(Math.abs(getLagMs())).toBeLessThan(70);
 });
 
-it('cancels the latency of a slow player with one seek', () => {
+it('cancels the latency of a slow player with two corrections', () => {
   const { metronome, getLagMs } = startSound({ latencyMs: 250 });
   jest.advanceTimersByTime(60_000);
   expect(getLagMs()).toBeCloseTo(0);
-  expect(metronome.play).toHaveBeenCalledTimes(2);
+  expect(metronome.play).toHaveBeenCalledTimes(3);
 });
 
 it('changes from the opening breaths to the loop', () => {
