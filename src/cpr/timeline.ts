@@ -34,7 +34,7 @@ export interface CprBeat {
 
 const BREATH_PAUSE_MS = 5000;
 
-export function calculateBeatIntervalMs(rate: number): number {
+function calculateBeatIntervalMs(rate: number): number {
   return 60_000 / rate;
 }
 
