@@ -7,7 +7,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
 import { createPlanAtLimits, listCharacters } from '@/__tests__/support/planFixtures';
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { decodePlanPayload } from '@/src/plans/planPayload';
 import { renderSheetDocument } from '@/src/plans/sheet/renderSheet';
 

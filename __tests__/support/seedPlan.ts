@@ -1,7 +1,7 @@
 // Stores a plan in the database of a rendered app, and restarts the app on it.
 import { upsertPlan } from '@/src/storage/planRepository';
 
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 
 export async function seedPlan(app, { isActive = false, ...overrides } = {}) {
   const plan = {

@@ -1,5 +1,5 @@
 // Incidents of three sizes, for the report's tests and benchmark.
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from './samplePlan';
 import { createIncident, type Incident, type NewEvent } from '@/src/incident/incident';
 import { NEURO_STEPS } from '@/src/neuroExam/examContent';
 import type { ActionPlan } from '@/src/plans/actionPlan';

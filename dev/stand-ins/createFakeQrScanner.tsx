@@ -9,7 +9,7 @@ import type { PlanFields } from '@/src/plans/actionPlan';
 import type { CameraPermission, QrScanner, ViewfinderProps } from '@/src/services/QrScanner';
 import { spacing } from '@/src/ui/tokens';
 
-import { SAMPLE_PLAN } from './samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 
 const CAMERA_STATES = ['not-asked', 'granted', 'denied'] as const;
 

@@ -1,7 +1,7 @@
 // The dive centres' web page at phone and desktop widths.
 import { test } from '@playwright/test';
 
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { captureScreen, pressControl } from '@/e2e/support/preview';
 import { buildPage, fillForm, PAGE_URL } from '@/e2e/support/sheetGenerator';
 

@@ -9,7 +9,7 @@ import {
   pressControl,
   renderApp,
 } from '@/__tests__/support/renderApp';
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { encodePlanPayload } from '@/src/plans/planPayload';
 import { selectPlans } from '@/src/storage/planRepository';
 

@@ -1,4 +1,4 @@
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { listRegions } from '@/src/emergencyNumbers/regions';
 import { findNumberDifference, getPrefilledNumber } from '@/src/plans/bundledNumbers';
 import { createPlanDraft } from '@/src/plans/planForm';

@@ -3,7 +3,7 @@ import { crc32, deflateRawSync } from 'node:zlib';
 import { toBase32 } from '@exodus/bytes/base32.js';
 import fc from 'fast-check';
 
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { listRegions } from '@/src/emergencyNumbers/regions';
 import { MAX_TEXT_LENGTHS } from '@/src/plans/planForm';
 import { decodePlanPayload, encodePlanPayload, PlanPayloadError } from '@/src/plans/planPayload';

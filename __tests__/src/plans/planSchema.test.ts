@@ -1,4 +1,4 @@
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { createPlanDraft, MAX_TEXT_LENGTHS } from '@/src/plans/planForm';
 import { planDraftSchema } from '@/src/plans/planSchema';
 

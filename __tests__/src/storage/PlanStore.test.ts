@@ -1,6 +1,6 @@
 import { createTestDatabaseDriver } from '@/__tests__/support/createTestDatabaseDriver';
 import { createPlanAtLimits } from '@/__tests__/support/planFixtures';
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { AppDatabase } from '@/src/storage/AppDatabase';
 import { PlanStore } from '@/src/storage/PlanStore';
 

@@ -1,4 +1,4 @@
-import { SAMPLE_PLAN } from '@/dev/stand-ins/samplePlan';
+import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { createSheetPdf } from '@/src/plans/sheet/createSheetPdf';
 
 it.each([
