@@ -1,7 +1,7 @@
 // Wraps a SQLite driver so that a scenario can fill the dive log when the app launches.
 import { subDays } from 'date-fns/subDays';
 
-import { createSampleTrip } from '@/dev/fixtures/dives/sampleDives';
+import { createSampleTrip } from '@/dev/samples/dives/sampleDives';
 import { createScenario, listScenarios, type Scenario } from '@/dev/scenario';
 import type { Dive } from '@/src/dives/dive';
 import type { DatabaseDriver } from '@/src/services/DatabaseDriver';

@@ -1,5 +1,5 @@
 // Two simulated Shearwaters, one for each protocol variant, behind the `dive-computer` scenario.
-import { createLongLog } from '@/dev/fixtures/dives/sampleDives';
+import { createLongLog } from '@/dev/samples/dives/sampleDives';
 import { createScenario, type Scenario } from '@/dev/scenario';
 import { delay } from '@/src/async/delay';
 import type { DiveComputer } from '@/src/services/DiveComputer';

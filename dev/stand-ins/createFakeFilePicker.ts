@@ -42,7 +42,7 @@ export function createFakeFilePicker(): FakeFilePicker {
       );
       const {
         SAMPLE_FILES,
-      }: typeof import('@/dev/fixtures/dives/sampleFiles') = require('@/dev/fixtures/dives/sampleFiles');
+      }: typeof import('@/dev/samples/dives/sampleFiles') = require('@/dev/samples/dives/sampleFiles');
       return SAMPLE_FILES[option](new Date());
     },
   };

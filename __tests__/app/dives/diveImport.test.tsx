@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { writeUddfDocument } from '@/__tests__/support/diveImport/xmlFixtures';
 import { advanceTime, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
-import { createFile } from '@/dev/fixtures/dives/sampleFiles';
+import { createFile } from '@/dev/samples/dives/sampleFiles';
 
 const DIVE_QUERY =
   'SELECT start_at AS startAt, incident_id AS incidentId FROM dives JOIN dive_days ON dive_days.id = day_id';

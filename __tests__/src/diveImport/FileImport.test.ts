@@ -3,8 +3,8 @@ import {
   createTestTarget,
   FIXTURE_DATE,
 } from '@/__tests__/support/diveImport/createTestTarget';
-import { createFile, SAMPLE_FILES } from '@/dev/fixtures/dives/sampleFiles';
-import { writeUddf } from '@/dev/fixtures/dives/writeUddf';
+import { createFile, SAMPLE_FILES } from '@/dev/samples/dives/sampleFiles';
+import { writeUddf } from '@/dev/samples/dives/writeUddf';
 import { summarizeReport } from '@/src/diveImport/describeReport';
 import { FileImport } from '@/src/diveImport/FileImport';
 

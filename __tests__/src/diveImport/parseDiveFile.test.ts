@@ -11,8 +11,8 @@ import {
   writeSubsurfaceSamples,
   XML_BY_FORMAT,
 } from '@/__tests__/support/diveImport/xmlFixtures';
-import { createSampleTrip } from '@/dev/fixtures/dives/sampleDives';
-import { writeUddf } from '@/dev/fixtures/dives/writeUddf';
+import { createSampleTrip } from '@/dev/samples/dives/sampleDives';
+import { writeUddf } from '@/dev/samples/dives/writeUddf';
 import { parseDiveFile, parseDiveFileInSteps } from '@/src/diveImport/parseDiveFile';
 
 const encodeUtf16 = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');

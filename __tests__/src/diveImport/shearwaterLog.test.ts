@@ -8,7 +8,7 @@ import {
   parseDives,
   parseFirstDive,
 } from '@/__tests__/support/diveImport/parsing';
-import { createRecord } from '@/dev/fixtures/dives/writeShearwaterLog';
+import { createRecord } from '@/dev/samples/dives/writeShearwaterLog';
 
 const listTimes = (log) => parseFirstDive(log).samples.map(({ tS }) => tS);
 

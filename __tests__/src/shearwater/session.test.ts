@@ -2,7 +2,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 
 import { createShortDives } from '@/__tests__/support/diveImport/createTestTarget';
 import { settlePromise } from '@/__tests__/support/diveImport/settlePromise';
-import { writeShearwaterLog } from '@/dev/fixtures/dives/writeShearwaterLog';
+import { writeShearwaterLog } from '@/dev/samples/dives/writeShearwaterLog';
 import { createSimulatedFirmware } from '@/dev/stand-ins/shearwater/createSimulatedFirmware';
 import { createSimulatedTransport } from '@/dev/stand-ins/shearwater/createSimulatedTransport';
 import { openSession } from '@/src/shearwater/session';

@@ -1,5 +1,5 @@
 // Small Shearwater binary logs. Fields are maps from a byte offset to the bytes that start there.
-import { createRecord } from '@/dev/fixtures/dives/writeShearwaterLog';
+import { createRecord } from '@/dev/samples/dives/writeShearwaterLog';
 
 // 2026-01-22T12:27:46
 const START_TIME = [0x69, 0x72, 0x17, 0xc2];

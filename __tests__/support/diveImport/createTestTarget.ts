@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestDatabaseDriver } from '@/__tests__/support/createTestDatabaseDriver';
-import { createLongLog } from '@/dev/fixtures/dives/sampleDives';
+import { createLongLog } from '@/dev/samples/dives/sampleDives';
 import { AppDatabase } from '@/src/storage/AppDatabase';
 import { createImportTarget } from '@/src/storage/createImportTarget';
 

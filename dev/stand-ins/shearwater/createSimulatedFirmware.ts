@@ -1,5 +1,5 @@
 // Answers protocol requests as a Shearwater that holds the given dives.
-import { createRecord, writeShearwaterLog } from '@/dev/fixtures/dives/writeShearwaterLog';
+import { createRecord, writeShearwaterLog } from '@/dev/samples/dives/writeShearwaterLog';
 import type { Dive } from '@/src/dives/dive';
 import { convertWallClockToSeconds } from '@/src/dives/wallClock';
 import { encodeUint, readUint, splitBytes } from '@/src/shearwater/bytes';

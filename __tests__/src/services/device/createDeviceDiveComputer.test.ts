@@ -2,7 +2,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, BleManager, State } from 'react-native-ble-plx';
 
 import { settlePromise } from '@/__tests__/support/diveImport/settlePromise';
-import { createSampleTrip } from '@/dev/fixtures/dives/sampleDives';
+import { createSampleTrip } from '@/dev/samples/dives/sampleDives';
 import { createSimulatedFirmware } from '@/dev/stand-ins/shearwater/createSimulatedFirmware';
 import { createSimulatedTransport } from '@/dev/stand-ins/shearwater/createSimulatedTransport';
 import { createDeviceDiveComputer } from '@/src/services/device/createDeviceDiveComputer';
