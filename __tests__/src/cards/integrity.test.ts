@@ -167,6 +167,7 @@ describe('coverage of the register', () => {
     ['venomous-spines.14', 'venomous-spines', 'get-out'],
     ['bluebottle-jellyfish.8', 'bluebottle-jellyfish', 'get-out'],
     ['paralysing-venom.8', 'paralysing-venom', 'keep-still'],
+    ['drowning.5', 'drowning', 'start-resuscitation'],
     ['burns.7', 'burns', 'cool'],
     ['fractures.8', 'fractures', 'keep-still'],
     ['head-spinal-injury.14', 'head-spinal-injury', 'keep-still'],
