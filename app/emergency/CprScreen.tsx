@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { BeatCounter } from '@/components/cpr/BeatCounter';
 import { CprReminder } from '@/components/cpr/CprReminder';
 import { CueSources } from '@/components/cpr/CueSources';
-import { AgeControl, ModeControl, RateControl } from '@/components/cpr/OptionControls';
+import { AgeButtons, AgeControl, ModeControl, RateControl } from '@/components/cpr/OptionControls';
 import { OutputToggles } from '@/components/cpr/OutputToggles';
 import { SessionActions } from '@/components/cpr/SessionActions';
 import { CycleMetric, ElapsedMetric } from '@/components/cpr/SessionMetrics';
@@ -28,18 +28,23 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
     useCprControls(route.params);
   const { width, fontScale } = useWindowDimensions();
   const isAgeInTitleBar = width / fontScale >= MIN_WIDTH_FOR_AGE_IN_TITLE_BAR;
-  const isShortScreen = useIsShortScreen();
+  const isModeAboveCounter = !useIsShortScreen() && !options.isAgeUnknown;
 
   const modeControl = <ModeControl options={options} onChange={changeOptions} />;
-  const ageControl = <AgeControl options={options} onChange={changeOptions} />;
+  const ageControl = !options.isAgeUnknown && (
+    <AgeControl options={options} onChange={changeOptions} />
+  );
   const startLabel = withOpeningBreaths
     ? `Start with ${getCprFigures(options.age).openingBreathCount} breaths`
     : 'Start CPR';
 
   return (
     <ScreenLayout
-      title="CPR"
-      titleAccessory={isAgeInTitleBar && <View style={styles.ageControl}>{ageControl}</View>}
+      title={options.isAgeUnknown ? 'Adult, child or baby?' : 'CPR'}
+      header={options.isAgeUnknown && <AgeButtons onChange={changeOptions} />}
+      titleAccessory={
+        isAgeInTitleBar && ageControl && <View style={styles.ageControl}>{ageControl}</View>
+      }
       scrollKey={status}
       footer={
         status === 'running' ? (
@@ -50,7 +55,7 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
       }
     >
       {status === 'stopped' && <StoppedNotice />}
-      {!isShortScreen && modeControl}
+      {isModeAboveCounter && modeControl}
       {status === 'running' ? (
         <BeatCounter />
       ) : (
@@ -62,7 +67,7 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
       {!isAgeInTitleBar && ageControl}
       <TechniqueCue age={options.age} />
       <CprReminder />
-      {isShortScreen && modeControl}
+      {!isModeAboveCounter && modeControl}
       <CardContainer style={styles.metrics}>
         <ElapsedMetric />
         <CycleMetric />

@@ -28,7 +28,7 @@ export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>
   useEffect(() => prompter.preloadSounds(options), [prompter, options]);
 
   function startCpr({ withOpeningBreaths }: { withOpeningBreaths: boolean }): void {
-    prompter.startSession(options, withOpeningBreaths);
+    prompter.startSession({ ...options, isAgeUnknown: withOpeningBreaths }, withOpeningBreaths);
     // popTo replaces this screen, or returns to a prompter that is already in the stack.
     navigation.popTo('Cpr');
   }
@@ -37,14 +37,14 @@ export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>
     <>
       <BreathingAnswer
         answer="No: from the water, or a child"
-        outcome={`Starts CPR with ${getCprFigures('child').openingBreathCount} breaths`}
+        outcome={`CPR on their back: ${getCprFigures('child').openingBreathCount} breaths first`}
         icon="water"
         tone="emergency"
         onPress={() => startCpr({ withOpeningBreaths: true })}
       />
       <BreathingAnswer
         answer="No: an adult collapsed"
-        outcome="Starts CPR with compressions"
+        outcome="CPR on their back: compressions"
         icon="heart"
         tone="emergency"
         onPress={() => startCpr({ withOpeningBreaths: false })}

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     minHeight: touchTarget.minimum,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

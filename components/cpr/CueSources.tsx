@@ -12,6 +12,7 @@ import { BREATH_CUES, CPR_GUIDANCE } from '@/src/cpr/guidance';
 
 export function CueSources({ age }: { age: CprAge }): ReactElement {
   const citedCues = [
+    { label: 'On their back', sourceIds: CPR_GUIDANCE.onBack.sourceIds },
     { label: 'Hands and depth', sourceIds: getCprFigures(age).sourceIds },
     { label: 'Head, nose and mouth for a breath', sourceIds: BREATH_CUES[age].sourceIds },
     { label: 'How much to blow', sourceIds: CPR_GUIDANCE.blow.sourceIds },

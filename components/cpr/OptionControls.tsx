@@ -1,6 +1,8 @@
 // The controls for age, mode and rate, shared by the prompter and Settings.
 import type { ReactElement } from 'react';
 
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stepper } from '@/components/ui/Stepper';
 import { getCprFigures } from '@/src/cards/cprFigures';
@@ -28,6 +30,21 @@ export function AgeControl({ options, onChange }: OptionControlProps): ReactElem
       value={options.age}
       onChange={(age) => onChange({ age })}
     />
+  );
+}
+
+/** Takes the place of AgeControl until the user has said how old the casualty is. */
+export function AgeButtons({ onChange }: Pick<OptionControlProps, 'onChange'>): ReactElement {
+  return (
+    <ButtonRow>
+      {AGE_CHOICES.map(({ value, label }) => (
+        <ActionButton
+          key={value}
+          label={label}
+          onPress={() => onChange({ age: value, isAgeUnknown: false })}
+        />
+      ))}
+    </ButtonRow>
   );
 }
 

@@ -7,10 +7,11 @@ import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { getCprFigures } from '@/src/cards/cprFigures';
 import type { CprAge } from '@/src/cards/types';
-import { useCprPhase } from '@/src/context/CprSessionContext';
+import { useCprPhase, useCprPrompter } from '@/src/context/CprSessionContext';
 import { BREATH_CUES, CPR_GUIDANCE } from '@/src/cpr/guidance';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
+import { useStore } from '@/src/hooks/useStore';
 import { spacing } from '@/src/ui/tokens';
 
 interface Cue {
@@ -34,6 +35,7 @@ function getBreathCue(age: CprAge): Cue {
 
 export function TechniqueCue({ age }: { age: CprAge }): ReactElement {
   const phase = useCprPhase() ?? 'compressions';
+  const isFirstCycle = useStore(useCprPrompter().beat, (beat) => !beat || beat.cycleNumber === 1);
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   const hasPicture = !isShortScreen && !isLargeText;
@@ -43,7 +45,7 @@ export function TechniqueCue({ age }: { age: CprAge }): ReactElement {
       {hasPicture && <Illustration imageRef={cue.imageRef} size="thumbnail" />}
       <View style={styles.labels}>
         <AppText variant={hasPicture ? 'bodyStrong' : 'label'} isCentered={!hasPicture}>
-          {cue.position}
+          {isFirstCycle ? `${CPR_GUIDANCE.onBack.text} ${cue.position}` : cue.position}
         </AppText>
         <AppText variant={hasPicture ? 'body' : 'caption'} isCentered={!hasPicture}>
           {cue.action}

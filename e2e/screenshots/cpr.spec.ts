@@ -12,6 +12,7 @@ test('from "Not responding?" to the end of CPR', async ({ page }) => {
   await page.clock.runFor(3000);
   await captureScreen(page, 'cpr-opening-breaths');
 
+  await pressControl(page, 'Adult');
   await pressControl(page, 'Start compressions');
   await page.clock.fastForward(8000);
   await page.clock.runFor(1000);

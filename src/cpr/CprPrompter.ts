@@ -23,6 +23,8 @@ import { getLoopTrack, getPlaybackTarget } from './tracks';
 
 export interface CprOptions {
   age: CprAge;
+  /** True while `age` is only the default, for a casualty who may be a child. */
+  isAgeUnknown?: boolean;
   mode: CprMode;
   /** Compressions per minute; null selects the card's default. */
   rate: number | null;

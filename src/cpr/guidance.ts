@@ -22,6 +22,11 @@ export const CPR_GUIDANCE = {
     sourceIds: ['ifrc-2025'],
     factKeys: ['cpr-adult.4', 'cpr-child-infant.5'],
   },
+  onBack: {
+    text: 'On their back.',
+    sourceIds: ['aha-red-cross-2024', 'dan-thalmann-2004'],
+    factKeys: ['cpr-adult.23'],
+  },
   blow: {
     text: 'Blow until the chest lifts',
     sourceIds: ['ifrc-2025'],

@@ -35,6 +35,7 @@ export function useCprControls(preset: CprPreset = {}): CprControls {
   const options: CprOptions = session?.options ?? {
     ...defaults,
     age: preset.age ?? defaults.age,
+    isAgeUnknown: preset.withOpeningBreaths && !preset.age,
     mode: preset.requiresBreaths || preset.withOpeningBreaths ? 'with_breaths' : defaults.mode,
     ...choices,
   };
