@@ -6,7 +6,11 @@ import { expect, test } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { createPlanAtLimits, listCharacters } from '@/__tests__/support/planFixtures';
+import {
+  createPlanAtLimits,
+  createProsePlanAtLimits,
+  listCharacters,
+} from '@/__tests__/support/planFixtures';
 import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { decodePlanPayload } from '@/src/plans/planPayload';
 import { renderSheetDocument } from '@/src/plans/sheet/renderSheet';
@@ -22,7 +26,11 @@ const PLANS_BY_DESCRIPTION = {
   'Arabic at every limit': createPlanAtLimits(listCharacters(0x0627, 0x063a)),
   'Thai at every limit': createPlanAtLimits(listCharacters(0x0e01, 0x0e2e)),
   'wide Cyrillic at every limit': createPlanAtLimits([...'ЖШЩЮЫ']),
-  'wide Tamil at every limit': createPlanAtLimits([...'ஔஊணஹ']),
+  'Tamil prose at every limit': createProsePlanAtLimits('ஆக்சிஜன் உருளை இடதுபுற இருக்கையின் கீழே.'),
+  'Malayalam prose at every limit': createProsePlanAtLimits('ഓക്സിജൻ സിലിണ്ടർ ബെഞ്ചിനടിയിൽ ഉണ്ട്.'),
+  'Russian capitals at every limit': createProsePlanAtLimits(
+    'КИСЛОРОД ПОД СКАМЕЙКОЙ ЛЕВОГО БОРТА.',
+  ),
   'wide Latin at every limit': createPlanAtLimits([...'WM@']),
   'link-like punctuation at every limit': createPlanAtLimits(listCharacters(0x21, 0x7e)),
   'mixed scripts at every limit': createPlanAtLimits([
@@ -132,6 +140,41 @@ test.describe('web page', () => {
     await expect(getField(page, 'localNumber')).toHaveAccessibleDescription(/digits only/);
   });
 
+  test('replaces an excluded hotline in one click', async ({ page }) => {
+    await fillForm(page, { ...SAMPLE_PLAN, hotlineNumber: '0039 06 4211 8685' });
+
+    await page.getByRole('button', { name: 'Use +39 06 4211 5685' }).click();
+
+    await expect(page.getByRole('article')).toContainText('+39 06 4211 5685');
+  });
+
+  test('keeps an excluded hotline off the sheet', async ({ page }) => {
+    await fillForm(page, { ...SAMPLE_PLAN, hotlineNumber: '+39 06 4211 8685' });
+
+    await expect(page.getByRole('article')).not.toContainText('8685');
+  });
+
+  test("starts another boat with the centre's numbers but no equipment", async ({ page }) => {
+    await fillForm(page, SAMPLE_PLAN);
+
+    await page.getByRole('button', { name: 'Add another boat' }).click();
+
+    await expect(getField(page, 'localNumber')).toHaveValue('123');
+    await expect(getField(page, 'oxygenLocation')).toBeEmpty();
+  });
+
+  test("keeps each boat's sheet for a later revision", async ({ page }) => {
+    await fillForm(page, SAMPLE_PLAN);
+    await page.getByRole('button', { name: 'Add another boat' }).click();
+    await fillForm(page, { ...SAMPLE_PLAN, siteOrVessel: 'Sea Serpent', oxygenLocation: 'Stern' });
+
+    await page.reload();
+    await expect(getField(page, 'oxygenLocation')).toHaveValue(SAMPLE_PLAN.oxygenLocation);
+
+    await page.getByRole('button', { name: 'Sea Serpent' }).click();
+    await expect(getField(page, 'oxygenLocation')).toHaveValue('Stern');
+  });
+
   test('reports an exceeded limit while typing', async ({ page }) => {
     await getField(page, 'name').fill('x'.repeat(41));
 
@@ -153,11 +196,11 @@ test.describe('web page', () => {
     await expect(getField(page, 'name')).toHaveValue('Heron');
   });
 
-  test('clears the form after confirmation', async ({ page }) => {
+  test('deletes a sheet after confirmation', async ({ page }) => {
     await getField(page, 'name').fill('Heron');
     page.once('dialog', (dialog) => dialog.accept());
 
-    await page.getByRole('button', { name: 'Clear form' }).click();
+    await page.getByRole('button', { name: 'Delete sheet' }).click();
 
     await expect(getField(page, 'name')).toBeEmpty();
   });

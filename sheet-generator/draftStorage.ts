@@ -1,20 +1,21 @@
-// Keeps the form in the browser, so that a reload or next season's revision starts from it.
+// Keeps each boat's form in the browser, so that a reload or next season's revision starts from it.
 import { createPlanDraft, type PlanDraft } from '@/src/plans/planForm';
 
-const STORAGE_KEY = 'topside.sheetDraft';
+const STORAGE_KEY = 'topside.sheetDrafts';
 
-export function loadDraft(): PlanDraft {
+/** Returns at least one draft. */
+export function loadDrafts(): PlanDraft[] {
   try {
-    return createPlanDraft(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'));
+    return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '[{}]').map(createPlanDraft);
   } catch {
-    return createPlanDraft();
+    return [createPlanDraft()];
   }
 }
 
 /** Returns false where the browser's privacy settings refuse storage. */
-export function saveDraft(draft: PlanDraft): boolean {
+export function saveDrafts(drafts: PlanDraft[]): boolean {
   try {
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(draft));
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(drafts));
     return true;
   } catch {
     return false;

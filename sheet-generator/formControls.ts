@@ -1,5 +1,10 @@
 // Reads and writes the form's controls, counters and messages.
-import { findNumberDifference, isNumberField } from '@/src/plans/bundledNumbers';
+import {
+  findNumberDifference,
+  isNumberField,
+  type NumberFieldName,
+} from '@/src/plans/bundledNumbers';
+import { isTooLongForSheet } from '@/src/plans/isTooLongForSheet';
 import {
   getMaxTextLength,
   PLAN_FIELD_NAMES,
@@ -17,16 +22,17 @@ export function getControl(fieldName: PlanFieldName): HTMLInputElement {
   return getElement(fieldName);
 }
 
+/** The button's `value` is the suggested number. */
+export function getSuggestionButton(fieldName: NumberFieldName): HTMLButtonElement {
+  return getElement(`${fieldName}-suggestion`);
+}
+
 export function showDraftValues(draft: PlanDraft): void {
   for (const fieldName of PLAN_FIELD_NAMES) {
     const control = getControl(fieldName);
     // Assigning an unchanged value would end an input method's composition.
     if (control.value !== draft[fieldName]) control.value = draft[fieldName];
   }
-}
-
-export function isOverLimit(draft: PlanDraft, fieldName: PlanFieldName): boolean {
-  return draft[fieldName].length > (getMaxTextLength(fieldName) ?? Infinity);
 }
 
 export function showFieldFeedback(
@@ -41,15 +47,22 @@ export function showFieldFeedback(
   message.classList.toggle('error', hasError);
   getControl(fieldName).setAttribute('aria-invalid', String(hasError));
 
+  if (isNumberField(fieldName)) {
+    const button = getSuggestionButton(fieldName);
+    button.value = difference?.suggestedNumber ?? '';
+    button.hidden = button.value === '';
+    showLiveText(button, `Use ${button.value}`);
+  }
+
   const maxLength = getMaxTextLength(fieldName);
   if (maxLength !== undefined) {
     const counter = getElement(`${fieldName}-counter`);
     counter.textContent = `${draft[fieldName].length} / ${maxLength}`;
-    counter.classList.toggle('error', isOverLimit(draft, fieldName));
+    counter.classList.toggle('error', isTooLongForSheet(fieldName, draft[fieldName]));
   }
 }
 
 /** Skips an unchanged text, which a screen reader would otherwise repeat on every keystroke. */
-export function showLiveText(element: HTMLElement, text: string): void {
+export function showLiveText(element: Element, text: string): void {
   if (element.textContent !== text) element.textContent = text;
 }

@@ -231,6 +231,37 @@
     background: var(--primary-fill);
     color: var(--on-fill);
   }
+  button.link {
+    min-height: 48px;
+    padding: 0;
+    border: 0;
+    background: none;
+    color: var(--primary-text);
+    font-size: 0.875rem;
+  }
+  .drafts {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 8px;
+    margin-top: 20px;
+  }
+  .drafts .link {
+    padding: 0 8px;
+  }
+  #drafts {
+    display: contents;
+  }
+  #drafts button {
+    min-height: 48px;
+    border-radius: 24px;
+    font-size: 0.875rem;
+    overflow-wrap: anywhere;
+  }
+  #drafts [aria-pressed='true'] {
+    border-color: var(--primary-fill);
+    background: var(--primary-fill);
+    color: var(--on-fill);
+  }
   button:hover {
     opacity: 0.9;
   }

@@ -9,13 +9,11 @@ export function listCharacters(firstCodePoint, lastCodePoint) {
   );
 }
 
-/** Every field at its limit, in seeded random text, which compresses worst. */
-export function createPlanAtLimits(characters) {
-  const textEntries = Object.entries(MAX_TEXT_LENGTHS).map(([fieldName, maxLength], seed) => {
-    const numRuns = maxLength / characters[0].length;
-    const indexes = fc.sample(fc.noBias(fc.nat(characters.length - 1)), { seed, numRuns });
-    return [fieldName, indexes.map((index) => characters[index]).join('')];
-  });
+function createPlanWithTexts(createText) {
+  const textEntries = Object.entries(MAX_TEXT_LENGTHS).map(([fieldName, maxLength], index) => [
+    fieldName,
+    createText(maxLength, index),
+  ]);
   return {
     ...Object.fromEntries(textEntries),
     regionCode: 'SH',
@@ -24,4 +22,18 @@ export function createPlanAtLimits(characters) {
     callSign: 'WWWWWWWWWW',
     mmsi: '888888888',
   };
+}
+
+/** Seeded random text, which compresses worst. */
+export function createPlanAtLimits(characters) {
+  return createPlanWithTexts((maxLength, seed) => {
+    const numRuns = maxLength / characters[0].length;
+    const indexes = fc.sample(fc.noBias(fc.nat(characters.length - 1)), { seed, numRuns });
+    return indexes.map((index) => characters[index]).join('');
+  });
+}
+
+/** A repeated sentence, which wraps at its words. */
+export function createProsePlanAtLimits(sentence) {
+  return createPlanWithTexts((maxLength) => `${''.padEnd(maxLength - 1, `${sentence} `)}.`);
 }

@@ -5,15 +5,18 @@ import { Keyboard } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { PlanFormFields } from '@/components/plans/PlanFormFields';
+import { SavedVersionNotice } from '@/components/plans/SavedVersionNotice';
 import { ScanReviewNotice } from '@/components/plans/ScanReviewNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { usePlanStore } from '@/src/context/PlansContext';
+import { usePlansActiveFirst, usePlanStore } from '@/src/context/PlansContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { usePlanForm } from '@/src/hooks/usePlanForm';
 import type { PlanFields } from '@/src/plans/actionPlan';
+import { findSavedVersion } from '@/src/plans/findSavedVersion';
 import { isStorageFullError } from '@/src/storage/isStorageFullError';
 
 const TITLES_BY_MODE = {
@@ -31,10 +34,15 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
   const { isDirty } = form.formState;
   const { discardSheet, allowLeaving } = useDiscardGuard(isDirty || source.mode === 'review');
   // One id for the life of the screen, so that a repeated Save cannot add a second plan.
-  const [planId] = useState(() => (source.mode === 'edit' ? source.plan.id : createUuid()));
+  const [ownPlanId] = useState(() => (source.mode === 'edit' ? source.plan.id : createUuid()));
+  const plans = usePlansActiveFirst();
+  // Looked up once, so that the plan that this screen saves is not taken for an earlier version.
+  const [savedVersion] = useState(() =>
+    source.mode === 'review' ? findSavedVersion(source.plan, plans) : undefined,
+  );
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
-  async function savePlan(fields: PlanFields): Promise<void> {
+  async function savePlan(fields: PlanFields, planId: string): Promise<void> {
     // An unchanged plan keeps the revision date that its printed sheet shows.
     const keptUpdatedAt =
       isDirty || source.mode === 'duplicate' ? undefined : source.plan?.updatedAt;
@@ -64,6 +72,19 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
     if (errors.regionCode && Object.keys(errors).length === 1) openRegionList();
   }
 
+  function submitForm(planId: string): Promise<void> {
+    return form.handleSubmit((fields) => savePlan(fields, planId), revealRegionError)();
+  }
+
+  const saveButtons = savedVersion ? (
+    <ButtonRow>
+      <ActionButton label="Keep both" appearance="outline" onPress={() => submitForm(ownPlanId)} />
+      <ActionButton label="Replace mine" onPress={() => submitForm(savedVersion.id)} />
+    </ButtonRow>
+  ) : (
+    <ActionButton label="Save plan" icon="checkmark" onPress={() => submitForm(ownPlanId)} />
+  );
+
   return (
     <ScreenLayout
       eyebrow={source.mode === 'review' ? 'Scanned, not saved' : 'Action plans'}
@@ -74,15 +95,14 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
           {failureMessage !== null && (
             <Notice isAnnounced tone="emergency" title="Plan not saved" message={failureMessage} />
           )}
-          <ActionButton
-            label="Save plan"
-            icon="checkmark"
-            onPress={form.handleSubmit(savePlan, revealRegionError)}
-          />
+          {saveButtons}
         </>
       }
     >
       {source.mode === 'review' && <ScanReviewNotice plan={source.plan} />}
+      {source.mode === 'review' && savedVersion && (
+        <SavedVersionNotice sheetPlan={source.plan} savedPlan={savedVersion} />
+      )}
       <FormProvider {...form}>
         <PlanFormFields onChooseRegion={openRegionList} />
       </FormProvider>

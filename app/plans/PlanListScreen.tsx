@@ -11,16 +11,20 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { ScreenLayout, screenListProps } from '@/components/ui/ScreenLayout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useActivePlan, usePlans, usePlanStore } from '@/src/context/PlansContext';
+import {
+  useActivePlan,
+  usePlans,
+  usePlansActiveFirst,
+  usePlanStore,
+} from '@/src/context/PlansContext';
 import type { ActionPlan } from '@/src/plans/actionPlan';
 import { formatRevisionDate } from '@/src/plans/formatPlanField';
 import { spacing } from '@/src/ui/tokens';
 
 export function PlanListScreen(): ReactElement {
   const navigation = useNavigation();
-  const { plans } = usePlans();
+  const plans = usePlansActiveFirst();
   const activePlan = useActivePlan();
-  const otherPlans = plans.filter((plan) => plan !== activePlan);
 
   function renderPlan({ item: plan }: { item: ActionPlan }): ReactElement {
     const openPlan = (): void => navigation.navigate('Plan', { planId: plan.id });
@@ -58,7 +62,7 @@ export function PlanListScreen(): ReactElement {
     >
       <FlatList
         {...screenListProps}
-        data={activePlan ? [activePlan, ...otherPlans] : otherPlans}
+        data={plans}
         renderItem={renderPlan}
         ListEmptyComponent={EmptyListMessage}
         ListHeaderComponentStyle={styles.listHeader}

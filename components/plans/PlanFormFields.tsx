@@ -1,13 +1,12 @@
 // Every field of the plan form, in sections. It needs react-hook-form's FormProvider above it.
 import type { ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { Notice } from '@/components/ui/Notice';
 import { TextLink } from '@/components/ui/TextLink';
-import { formatPhoneNumber } from '@/src/emergencyNumbers/formatPhoneNumber';
 import { findRegion } from '@/src/emergencyNumbers/regions';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { usePalette } from '@/src/hooks/usePalette';
@@ -84,26 +83,28 @@ function RegionField({ onPress }: { onPress: () => void }): ReactElement {
 
 function NumberField({ fieldName }: { fieldName: NumberFieldName }): ReactElement {
   const { control, setValue } = useFormContext<PlanDraft>();
+  const { errors } = useFormState({ control, name: fieldName });
   const [regionCode, localNumber, hotlineNumber] = useWatch({
     control,
     name: ['regionCode', 'localNumber', 'hotlineNumber'],
   });
-  const difference = findNumberDifference({ regionCode, localNumber, hotlineNumber }, fieldName);
-  const bundledNumber = formatPhoneNumber(difference?.bundledNumber ?? '');
+  const { message, suggestedNumber } =
+    findNumberDifference({ regionCode, localNumber, hotlineNumber }, fieldName) ?? {};
+  const suggestionLink = suggestedNumber !== undefined && (
+    <TextLink
+      label={`Use ${suggestedNumber}`}
+      onPress={() =>
+        setValue(fieldName, suggestedNumber, { shouldDirty: true, shouldValidate: true })
+      }
+    />
+  );
   return (
     <View style={styles.field}>
       <PlanTextField fieldName={fieldName} />
-      {difference && (
-        <Notice message={difference.message}>
-          {bundledNumber !== '' && (
-            <TextLink
-              label={`Use ${bundledNumber}`}
-              onPress={() =>
-                setValue(fieldName, bundledNumber, { shouldDirty: true, shouldValidate: true })
-              }
-            />
-          )}
-        </Notice>
+      {message && !errors[fieldName] ? (
+        <Notice message={message}>{suggestionLink}</Notice>
+      ) : (
+        suggestionLink
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
+import { isTooLongForSheet } from '@/src/plans/isTooLongForSheet';
 import {
   getMaxTextLength,
   PLAN_FIELD_NAMES,
@@ -33,7 +34,7 @@ export function PlanTextField({ fieldName }: { fieldName: PlanFieldName }): Reac
   // The input has no `maxLength`, which would silently cut pasted text.
   function changeText(text: string): void {
     onChange(text);
-    if (error || text.length > (maxLength ?? Infinity)) void trigger(fieldName);
+    if (error || isTooLongForSheet(fieldName, text)) void trigger(fieldName);
   }
 
   const labelNotes = [!isRequired && 'Optional', maxLength && `${value.length} / ${maxLength}`];

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { TextField } from '@/components/ui/TextField';
 import { createScenario, type Scenario } from '@/dev/scenario';
-import type { PlanFields } from '@/src/plans/actionPlan';
+import type { SheetPlan } from '@/src/plans/actionPlan';
 import type { CameraPermission, QrScanner, ViewfinderProps } from '@/src/services/QrScanner';
 import { spacing } from '@/src/ui/tokens';
 
@@ -21,7 +21,7 @@ const PERMISSIONS_BY_STATE: Record<CameraState, CameraPermission> = {
   denied: 'denied',
 };
 
-function encodeSamplePlan(overrides: Partial<PlanFields> = {}): string {
+function encodeSamplePlan(overrides: Partial<SheetPlan> = {}): string {
   const {
     encodePlanPayload,
   }: typeof import('@/src/plans/planPayload') = require('@/src/plans/planPayload');
@@ -31,8 +31,13 @@ function encodeSamplePlan(overrides: Partial<PlanFields> = {}): string {
 function FakeViewfinder({ onScan, onUnavailable }: ViewfinderProps): ReactElement {
   const actionsByLabel = {
     Sheet: () => onScan(encodeSamplePlan()),
+    Revised: () =>
+      onScan(
+        encodeSamplePlan({ oxygenLocation: 'Stern locker', updatedAt: '2026-12-20T12:00:00.000Z' }),
+      ),
     // 07700 900123 is in the range that Ofcom reserves for fiction.
     'Own hotline': () => onScan(encodeSamplePlan({ hotlineNumber: '+447700900123' })),
+    'Old hotline': () => onScan(encodeSamplePlan({ hotlineNumber: '+390642118685' })),
     Menu: () => onScan('https://example.com/menu'),
     Newer: () => onScan('TOPSIDE:2:FUTURE'),
     Damaged: () => onScan(encodeSamplePlan().slice(0, -8)),

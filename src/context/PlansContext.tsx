@@ -50,3 +50,9 @@ export function useActivePlan(): ActionPlan | null {
   const [activePlanId] = useActivePlanId();
   return usePlan(activePlanId);
 }
+
+export function usePlansActiveFirst(): ActionPlan[] {
+  const { plans } = usePlans();
+  const activePlan = useActivePlan();
+  return activePlan ? [activePlan, ...plans.filter((plan) => plan !== activePlan)] : plans;
+}

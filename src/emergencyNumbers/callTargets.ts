@@ -1,7 +1,7 @@
 // The numbers that the user can dial: the call bar's two, and the others for the region.
 import { formatPhoneNumber } from './formatPhoneNumber';
 import { FALLBACK_HOTLINE, FALLBACK_LOCAL_NUMBER, type Region } from './regions';
-import type { CallNumbers, PlanNumbers } from './resolveCallNumbers';
+import { type CallNumbers, type PlanNumbers, replaceExcludedNumbers } from './resolveCallNumbers';
 
 export interface CallTarget {
   /** 'emergency' covers local, alternate and coast guard numbers. */
@@ -32,7 +32,7 @@ export function getRegionTarget({ name, localNumber }: Region): CallTarget {
   return { kind: 'emergency', label: `${name} emergency`, number };
 }
 
-function listRegionTargets(region: Region): OtherTarget[] {
+function listRegionTargets(region: Region, source: CallNumbers['source']): OtherTarget[] {
   const emergencyNumbers = [
     { label: `${region.name} emergency`, number: region.localNumber },
     { label: 'Sea rescue', number: region.coastGuardNumber },
@@ -43,13 +43,13 @@ function listRegionTargets(region: Region): OtherTarget[] {
     ...emergencyNumbers.flatMap(({ label, number }): OtherTarget[] =>
       number ? [{ kind: 'emergency', label, number, isProminent: true }] : [],
     ),
-    // Local divers are taught the national toll-free lines.
     ...[region.hotline, ...region.alternateHotlines].map(
       ({ label, number, domesticOnly }): OtherTarget => ({
         kind: 'hotline',
         label,
         number,
-        isProminent: domesticOnly,
+        // Local divers are taught the toll-free lines, and a plan must not hide the main one.
+        isProminent: domesticOnly || (source === 'plan' && number === region.hotline.number),
       }),
     ),
   ];
@@ -83,10 +83,10 @@ export function listOtherTargets(
   callNumbers: CallNumbers,
   plan: PlanNumbers | null,
 ): OtherTarget[] {
-  const { region, localNumber, hotline } = callNumbers;
+  const { source, region, localNumber, hotline } = callNumbers;
   const targets = [
-    ...(region ? listRegionTargets(region) : []),
-    ...(plan ? listPlanTargets(plan) : []),
+    ...(region ? listRegionTargets(region, source) : []),
+    ...(plan ? listPlanTargets(replaceExcludedNumbers(plan)) : []),
     ...FALLBACK_TARGETS,
   ].filter(({ number }) => number !== localNumber && number !== hotline.number);
   return targets.filter(

@@ -25,7 +25,7 @@ interface NumberData {
   /** ISO date. */
   compiledOn: string;
   hotlines: HotlineRow[];
-  excludedHotlineNumbers: { number: string }[];
+  excludedHotlineNumbers: { number: string; replacementHotlineId: string }[];
   regions: RegionRow[];
   sources: { id: string; citation: string; url: string | null }[];
 }

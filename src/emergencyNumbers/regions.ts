@@ -74,7 +74,9 @@ export function findRegion(regionCode: string): Region | undefined {
   return getRegionsByCode().get(regionCode);
 }
 
-/** Whether this is a retired or conflicting hotline number that still circulates. */
-export function isExcludedHotline(phoneNumber: string): boolean {
-  return loadNumberData().excludedHotlineNumbers.some(({ number }) => number === phoneNumber);
+/** The operator's name, if `phoneNumber` is one of the region's hotlines. */
+export function findHotlineLabel(regionCode: string, phoneNumber: string): string | null {
+  const region = findRegion(regionCode);
+  const hotlines = region ? [region.hotline, ...region.alternateHotlines] : [];
+  return hotlines.find(({ number }) => number === phoneNumber)?.label ?? null;
 }

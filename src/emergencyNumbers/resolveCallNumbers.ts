@@ -1,7 +1,9 @@
 // Chooses the call bar's numbers: manual override, active plan, last fix, international fallback.
+import { findReplacementNumber } from './findReplacementNumber';
 import {
   FALLBACK_HOTLINE,
   FALLBACK_LOCAL_NUMBER,
+  findHotlineLabel,
   findRegion,
   getHotline,
   type Region,
@@ -49,6 +51,15 @@ const FALLBACK_NUMBERS: CallNumbers = {
   hotline: FALLBACK_HOTLINE,
 };
 
+/** A number can become excluded, by an app update, after its plan was saved. */
+export function replaceExcludedNumbers(plan: PlanNumbers): PlanNumbers {
+  return {
+    ...plan,
+    localNumber: findReplacementNumber(plan.localNumber) ?? plan.localNumber,
+    hotlineNumber: findReplacementNumber(plan.hotlineNumber) ?? plan.hotlineNumber,
+  };
+}
+
 function findCaveat(region: Region): CallNumbers['localNumberCaveat'] {
   if (region.localNumber === null) return 'missing';
   return region.isUnconfirmed ? 'unconfirmed' : null;
@@ -72,15 +83,14 @@ function createRegionNumbers(
 
 function createPlanNumbers(plan: PlanNumbers): CallNumbers {
   const region = findRegion(plan.regionCode) ?? null;
-  const bundledHotlines = region ? [region.hotline, ...region.alternateHotlines] : [];
   return {
     source: 'plan',
     region,
     planName: plan.name,
     localNumber: plan.localNumber,
     localNumberCaveat: region?.localNumber === plan.localNumber ? findCaveat(region) : null,
-    hotline: bundledHotlines.find(({ number }) => number === plan.hotlineNumber) ?? {
-      label: null,
+    hotline: {
+      label: findHotlineLabel(plan.regionCode, plan.hotlineNumber),
       number: plan.hotlineNumber,
     },
   };
@@ -94,7 +104,7 @@ export function resolveCallNumbers(inputs: CallNumberInputs): CallNumbers {
   if (overrideRegion && overrideRegionCode !== plan?.regionCode) {
     return createRegionNumbers('override', overrideRegion, fixArea);
   }
-  if (plan) return createPlanNumbers(plan);
+  if (plan) return createPlanNumbers(replaceExcludedNumbers(plan));
 
   const fixRegion = fixArea?.regionCode ? findRegion(fixArea.regionCode) : undefined;
   return fixRegion ? createRegionNumbers('location', fixRegion, fixArea) : FALLBACK_NUMBERS;

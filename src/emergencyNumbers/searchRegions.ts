@@ -12,8 +12,10 @@ const SEARCH_ALIASES: Record<string, string[]> = {
   CR: ['Cocos Island'],
   CV: ['Cabo Verde'],
   CZ: ['Czech Republic'],
+  DJ: ['Red Sea'],
   EC: ['Galápagos'],
-  EG: ['Sinai', 'Dahab', 'Hurghada', 'Sharm el-Sheikh', 'Marsa Alam'],
+  EG: ['Red Sea', 'Sinai', 'Dahab', 'Hurghada', 'Sharm el-Sheikh', 'Marsa Alam'],
+  ER: ['Red Sea'],
   ES: ['Canary Islands', 'Tenerife', 'Lanzarote', 'Gran Canaria', 'Mallorca', 'Ibiza'],
   FM: ['Chuuk', 'Truk', 'Yap', 'Pohnpei', 'Kosrae'],
   FR: ['Corsica'],
@@ -21,8 +23,10 @@ const SEARCH_ALIASES: Record<string, string[]> = {
   GR: ['Crete'],
   HN: ['Roatán', 'Utila'],
   ID: ['Bali', 'Komodo', 'Lombok', 'Raja Ampat', 'Sulawesi'],
+  IL: ['Red Sea', 'Eilat'],
   IN: ['Andaman Islands', 'Lakshadweep'],
   IT: ['Sardinia', 'Sicily'],
+  JO: ['Red Sea', 'Aqaba'],
   JP: ['Okinawa'],
   MP: ['Saipan'],
   MT: ['Gozo'],
@@ -33,6 +37,8 @@ const SEARCH_ALIASES: Record<string, string[]> = {
   PG: ['PNG'],
   PH: ['Cebu', 'Palawan'],
   PT: ['Azores', 'Madeira'],
+  SA: ['Red Sea'],
+  SD: ['Red Sea'],
   SH: ['Ascension Island', 'Tristan da Cunha'],
   SZ: ['Swaziland'],
   TH: ['Koh Tao', 'Phuket', 'Similan Islands'],
@@ -42,6 +48,7 @@ const SEARCH_ALIASES: Record<string, string[]> = {
   US: ['USA', 'United States of America', 'California', 'Florida', 'Hawaii'],
   VG: ['BVI'],
   VI: ['USVI'],
+  YE: ['Red Sea'],
 };
 
 interface SearchEntry {
@@ -78,7 +85,7 @@ function getSearchEntries(): SearchEntry[] {
 
 /** Best matches first, then by name. A blank query returns every region. */
 export function searchRegions(query: string): Region[] {
-  const term = normalizeText(query);
+  const term = normalizeText(query).replace(/^ the /, ' ');
   const matchersByRank: ((entry: SearchEntry) => boolean)[] = [
     ({ aliases }) => aliases.includes(term),
     ({ name }) => name.startsWith(term),

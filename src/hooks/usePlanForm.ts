@@ -25,7 +25,12 @@ export function usePlanForm(
       },
     ),
   });
-  const { getValues, setValue } = form;
+  const { getValues, setValue, trigger } = form;
+
+  // A scanned or stored plan may break a rule of the form, which should show before Save.
+  useEffect(() => {
+    if (initialFields) void trigger();
+  }, [initialFields, trigger]);
 
   useEffect(() => {
     if (!chosenRegionCode) return;

@@ -1,6 +1,7 @@
 // Relates a plan's two numbers to those that the app bundles for its region.
+import { findReplacementNumber } from '@/src/emergencyNumbers/findReplacementNumber';
 import { formatPhoneNumber } from '@/src/emergencyNumbers/formatPhoneNumber';
-import { findRegion, isExcludedHotline } from '@/src/emergencyNumbers/regions';
+import { findRegion } from '@/src/emergencyNumbers/regions';
 
 import type { PlanFields } from './actionPlan';
 import { normalizePhoneNumber } from './normalizePlanDraft';
@@ -13,8 +14,8 @@ export type NumberFieldName = (typeof NUMBER_FIELD_NAMES)[number];
 type PlanNumbers = Pick<PlanFields, 'regionCode' | NumberFieldName>;
 
 interface NumberDifference {
-  /** Empty where the region has no published number. */
-  bundledNumber: string;
+  /** Formatted for a form. Absent where the region has no published number. */
+  suggestedNumber?: string;
   message: string;
 }
 
@@ -39,29 +40,33 @@ export function getPrefilledNumber(
   return isTyped ? plan[fieldName] : formatPhoneNumber(getBundledNumber(nextRegionCode, fieldName));
 }
 
+/** `null` unless the number is an excluded hotline, which no form accepts. */
+export function findNumberExclusion(phoneNumber: string): NumberDifference | null {
+  const replacementNumber = findReplacementNumber(phoneNumber);
+  if (!replacementNumber) return null;
+  const suggestedNumber = formatPhoneNumber(replacementNumber);
+  return {
+    suggestedNumber,
+    message: `That number is from old lists and may not answer. Topside lists ${suggestedNumber} instead.`,
+  };
+}
+
 /** `null` if the number is the region's bundled one, or no region is chosen yet. */
 export function findNumberDifference(
   plan: PlanNumbers,
   fieldName: NumberFieldName,
 ): NumberDifference | null {
+  const phoneNumber = normalizePhoneNumber(plan[fieldName]);
+  const exclusion = findNumberExclusion(phoneNumber);
+  if (exclusion) return exclusion;
+
   const region = findRegion(plan.regionCode);
   if (!region) return null;
   const bundledNumber = getBundledNumber(plan.regionCode, fieldName);
   if (bundledNumber === '') {
-    return { bundledNumber, message: `Topside lists no number for ${region.name}. Ask locally.` };
+    return { message: `Topside lists no number for ${region.name}. Ask locally.` };
   }
-  const phoneNumber = normalizePhoneNumber(plan[fieldName]);
   if (phoneNumber === bundledNumber) return null;
-  const warning = isExcludedHotline(phoneNumber) ? 'That number may be out of date. ' : '';
-  return {
-    bundledNumber,
-    message: `${warning}Topside lists ${formatPhoneNumber(bundledNumber)} for ${region.name}.`,
-  };
-}
-
-/** The operator's name, if the plan's hotline is one that the region lists. */
-export function findHotlineLabel({ regionCode, hotlineNumber }: PlanNumbers): string | undefined {
-  const region = findRegion(regionCode);
-  const hotlines = region ? [region.hotline, ...region.alternateHotlines] : [];
-  return hotlines.find(({ number }) => number === hotlineNumber)?.label;
+  const suggestedNumber = formatPhoneNumber(bundledNumber);
+  return { suggestedNumber, message: `Topside lists ${suggestedNumber} for ${region.name}.` };
 }

@@ -1,21 +1,16 @@
 // Converts text as people type or paste it to its stored form. Invalid input stays invalid.
+import { normalizeDigits } from '@/src/text/normalizeDigits';
+
 import { PLAN_FIELD_NAMES, PLAN_FIELDS, type PlanDraft } from './planForm';
 
 // Contacts and chat apps wrap copied phone numbers in these invisible characters.
 const DIRECTION_EMBEDDINGS = /[\u202A-\u202D\u2066-\u2069]/g;
 const SEPARATORS = /[\p{Zs}\p{Pd}.()\u200E\u200F]/gu;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 // "+44 (0)7831": the 0 is dialled only without the country code. Italy (39) always keeps its 0.
 const TRUNK_PREFIX = /^( *\(?(?:\+|00) *(?!39)[1-9]\d{0,2}\)?[ .-]*)\( *0 *\)/;
 
 function convertToAscii(text: string): string {
-  return (
-    text
-      .normalize('NFKC')
-      .replace(DIRECTION_EMBEDDINGS, '')
-      // Both Arabic-Indic digit ranges start at a multiple of 16.
-      .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-  );
+  return normalizeDigits(text).replace(DIRECTION_EMBEDDINGS, '');
 }
 
 export function normalizePhoneNumber(text: string): string {

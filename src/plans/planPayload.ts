@@ -6,8 +6,9 @@ import { deflateSync, inflateSync } from 'fflate';
 import * as z from 'zod';
 
 import type { SheetPlan } from './actionPlan';
+import { normalizePlanDraft } from './normalizePlanDraft';
 import { createPlanDraft } from './planForm';
-import { planDraftSchema, planFieldsSchema } from './planSchema';
+import { planFieldsSchema } from './planSchema';
 
 const PAYLOAD_VERSION = 1;
 const HEADER_PATTERN = /^TOPSIDE:([1-9]\d*):/;
@@ -55,7 +56,7 @@ function calculateChecksum(bytes: Uint8Array): string {
 /** Accepts numbers as typed. Throws a `ZodError` for an invalid plan. */
 export function encodePlanPayload(plan: SheetPlan): string {
   const validPlan: SheetPlan = {
-    ...planDraftSchema.parse(createPlanDraft(plan)),
+    ...planFieldsSchema.parse(normalizePlanDraft(createPlanDraft(plan))),
     updatedAt: updatedAtSchema.parse(plan.updatedAt),
   };
   const json = JSON.stringify(PAYLOAD_KEYS.map((key) => validPlan[key] ?? ''));

@@ -4,6 +4,8 @@ import * as z from 'zod';
 import { findRegion } from '@/src/emergencyNumbers/regions';
 
 import type { PlanFields } from './actionPlan';
+import { findNumberExclusion, NUMBER_FIELD_NAMES } from './bundledNumbers';
+import { isTooLongForSheet } from './isTooLongForSheet';
 import { normalizePlanDraft } from './normalizePlanDraft';
 import {
   MAX_PARAGRAPH_LINE_COUNT,
@@ -15,6 +17,7 @@ import {
 // Controls, unpaired surrogates, line separators, and direction overrides that reorder digits.
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069]/u;
 const UNPRINTABLE_MESSAGE = 'This has a hidden character. Type it again instead of pasting.';
+const ILLEGIBLE_MESSAGE = 'Shorten this, or it will print too small to read.';
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z.string().refine((text) => text.length <= maxLength, {
@@ -58,30 +61,44 @@ function omitBlankOptionalFields(draft: PlanDraft): PlanFields {
   };
 }
 
+const storedFormSchema = z.object({
+  name: createLineSchema(MAX_TEXT_LENGTHS.name).regex(/\S/, 'Give the plan a name.'),
+  siteOrVessel: createLineSchema(MAX_TEXT_LENGTHS.siteOrVessel).regex(
+    /\S/,
+    'Enter the name of the boat or site.',
+  ),
+  regionCode: z.string().refine(findRegion, 'Choose a region.'),
+  localNumber: phoneNumberSchema,
+  hotlineNumber: phoneNumberSchema,
+  oxygenLocation: createLineSchema(MAX_TEXT_LENGTHS.oxygenLocation),
+  kitLocation: createLineSchema(MAX_TEXT_LENGTHS.kitLocation),
+  aedLocation: createLineSchema(MAX_TEXT_LENGTHS.aedLocation),
+  nearestChamber: createParagraphSchema(MAX_TEXT_LENGTHS.nearestChamber),
+  evacRoute: createParagraphSchema(MAX_TEXT_LENGTHS.evacRoute),
+  callSign: z.string().regex(/^[A-Z0-9]{0,10}$/, 'Use up to 10 letters (A to Z) and digits.'),
+  mmsi: z.string().regex(/^(\d{9})?$/, 'An MMSI has exactly 9 digits.'),
+  radioChannel: createLineSchema(MAX_TEXT_LENGTHS.radioChannel),
+});
+
+// A scanned sheet that breaks these rules still opens, so that its review can correct it.
+function addFormIssues(draft: PlanDraft, context: z.RefinementCtx): void {
+  for (const fieldName of NUMBER_FIELD_NAMES) {
+    const message = findNumberExclusion(draft[fieldName])?.message;
+    if (message) context.addIssue({ code: 'custom', path: [fieldName], message });
+  }
+  for (const fieldName of PLAN_FIELD_NAMES) {
+    if (isTooLongForSheet(fieldName, draft[fieldName])) {
+      context.addIssue({ code: 'custom', path: [fieldName], message: ILLEGIBLE_MESSAGE });
+    }
+  }
+}
+
 /** Accepts stored forms only and repairs nothing, as untrusted input requires. */
-export const planFieldsSchema = z
-  .object({
-    name: createLineSchema(MAX_TEXT_LENGTHS.name).regex(/\S/, 'Give the plan a name.'),
-    siteOrVessel: createLineSchema(MAX_TEXT_LENGTHS.siteOrVessel).regex(
-      /\S/,
-      'Enter the name of the boat or site.',
-    ),
-    regionCode: z.string().refine(findRegion, 'Choose a region.'),
-    localNumber: phoneNumberSchema,
-    hotlineNumber: phoneNumberSchema,
-    oxygenLocation: createLineSchema(MAX_TEXT_LENGTHS.oxygenLocation),
-    kitLocation: createLineSchema(MAX_TEXT_LENGTHS.kitLocation),
-    aedLocation: createLineSchema(MAX_TEXT_LENGTHS.aedLocation),
-    nearestChamber: createParagraphSchema(MAX_TEXT_LENGTHS.nearestChamber),
-    evacRoute: createParagraphSchema(MAX_TEXT_LENGTHS.evacRoute),
-    callSign: z.string().regex(/^[A-Z0-9]{0,10}$/, 'Use up to 10 letters (A to Z) and digits.'),
-    mmsi: z.string().regex(/^(\d{9})?$/, 'An MMSI has exactly 9 digits.'),
-    radioChannel: createLineSchema(MAX_TEXT_LENGTHS.radioChannel),
-  })
-  .transform(omitBlankOptionalFields);
+export const planFieldsSchema = storedFormSchema.transform(omitBlankOptionalFields);
 
 /** Accepts a form as typed. */
 export const planDraftSchema = z
   .record(z.enum(PLAN_FIELD_NAMES), z.string())
   .transform(normalizePlanDraft)
-  .pipe(planFieldsSchema);
+  .pipe(storedFormSchema.superRefine(addFormIssues))
+  .transform(omitBlankOptionalFields);

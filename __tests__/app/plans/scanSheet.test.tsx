@@ -9,6 +9,7 @@ import {
   pressControl,
   renderApp,
 } from '@/__tests__/support/renderApp';
+import { seedPlan } from '@/__tests__/support/seedPlan';
 import { SAMPLE_PLAN } from '@/dev/samples/samplePlan';
 import { encodePlanPayload } from '@/src/plans/planPayload';
 import { selectPlans } from '@/src/storage/planRepository';
@@ -150,6 +151,67 @@ describe('review', () => {
     await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+});
+
+describe('a sheet with an excluded hotline', () => {
+  const OLD_PLAN = { ...SAMPLE_PLAN, hotlineNumber: '+390642118685' };
+
+  it('cannot be saved as it is', async () => {
+    const app = await scanPlan(OLD_PLAN);
+
+    await pressControl('Save plan');
+
+    expect(await selectPlans(app.connection)).toEqual([]);
+  });
+
+  it('is saved with the replacement', async () => {
+    const app = await scanPlan(OLD_PLAN);
+
+    await pressControl('Use +39 06 4211 5685');
+    await pressControl('Save plan');
+
+    expect(await selectPlans(app.connection)).toMatchObject([{ hotlineNumber: '+390642115685' }]);
+  });
+});
+
+describe('another revision of the plan in use', () => {
+  const REVISED_PLAN = { ...BOAT_PLAN, updatedAt: '2027-01-08T12:00:00.000Z' };
+
+  async function scanWithPlanInUse(sheetPlan) {
+    const app = await renderApp();
+    await seedPlan(app, { isActive: true, updatedAt: '2027-01-02T12:00:00.000Z' });
+    await openRoute('ScanSheet');
+    await enterText('QR text', encodePlanPayload(sheetPlan));
+    return app;
+  }
+
+  it('replaces the saved plan on request', async () => {
+    const app = await scanWithPlanInUse(REVISED_PLAN);
+
+    await pressControl('Replace mine');
+
+    expect(await selectPlans(app.connection)).toEqual([{ ...REVISED_PLAN, id: 'plan-1' }]);
+  });
+
+  it('leaves the call bar unchanged when both are kept', async () => {
+    await scanWithPlanInUse(REVISED_PLAN);
+
+    await pressControl('Keep both');
+
+    expect(screen.getByRole('button', { name: 'Call local emergency, 123' })).toBeOnTheScreen();
+  });
+
+  it('warns when the sheet is the older one', async () => {
+    await scanWithPlanInUse(BOAT_PLAN);
+
+    expect(screen.getByText('You have a newer version')).toBeOnTheScreen();
+  });
+
+  it("is not confused with another boat's plan of the same name", async () => {
+    await scanWithPlanInUse({ ...REVISED_PLAN, siteOrVessel: 'MY Sea Serpent' });
+
+    expect(screen.getByRole('button', { name: 'Save plan' })).toBeOnTheScreen();
   });
 });
 

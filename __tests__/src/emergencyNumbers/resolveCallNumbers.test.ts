@@ -8,6 +8,7 @@ const plan = {
   localNumber: '+201001234567',
   hotlineNumber: '+19196849111',
 };
+const planWithExcludedHotline = { ...plan, hotlineNumber: '+390642118685' };
 
 function createFixArea(regionCode, fields = {}) {
   return { regionCode, neighbourRegionCode: null, atMs: 0, ...fields };
@@ -48,6 +49,10 @@ describe('resolveCallNumbers', () => {
       localNumber: plan.localNumber,
       hotline: { number: plan.hotlineNumber },
     });
+  });
+
+  it("replaces a stored plan's excluded hotline", () => {
+    expect(resolveNumbers({ plan: planWithExcludedHotline }).hotline.number).toBe('+390642115685');
   });
 
   it('prefers the override to the plan', () => {
@@ -123,13 +128,19 @@ describe('listOtherTargets', () => {
     expect(listProminentNumbers({ overrideRegionCode: 'AU' })).toEqual(['1800088200']);
   });
 
-  it('offers the bundled number that a plan replaces', () => {
-    expect(listProminentNumbers({ plan })).toEqual(['123']);
+  it('offers both bundled numbers that a plan replaces', () => {
+    expect(listProminentNumbers({ plan })).toEqual(['123', '+390642115685']);
   });
 
   it("offers the plan's number that an override replaces", () => {
     const targets = listOtherTargets(resolveNumbers({ overrideRegionCode: 'AU', plan }), plan);
     expect(targets.map(({ number }) => number)).toContain(plan.localNumber);
+  });
+
+  it("never offers a stored plan's excluded hotline", () => {
+    const inputs = { plan: planWithExcludedHotline };
+    const targets = listOtherTargets(resolveNumbers(inputs), inputs.plan);
+    expect(targets.map(({ number }) => number)).not.toContain('+390642118685');
   });
 
   it('lists a number once', () => {

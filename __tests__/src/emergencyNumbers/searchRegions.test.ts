@@ -21,8 +21,13 @@ describe('searchRegions', () => {
     ['turks and caicos', 'TC'],
     ["cote d'ivoire", 'CI'],
     ['tobago', 'TT'],
+    ['The Bahamas', 'BS'],
   ])('puts the region of "%s" first', (query, expectedRegionCode) => {
     expect(searchRegions(query)[0].regionCode).toBe(expectedRegionCode);
+  });
+
+  it('finds the countries of a sea', () => {
+    expect(searchRegions('red sea').map(({ name }) => name)).toContain('Egypt');
   });
 
   it('does not match inside a word', () => {

@@ -41,6 +41,7 @@ describe('phone numbers', () => {
     ['1', /too short/],
     ['+112', /take no \+/],
     ['1234567890123456', /too long/],
+    ['0039 06 4211 8685', /old lists.*\+39 06 4211 5685/],
   ])('names the cause for %j', (typedNumber, expectedMessage) => {
     expect(getFieldError('localNumber', typedNumber)).toMatch(expectedMessage);
   });
@@ -53,6 +54,16 @@ describe('text', () => {
 
   it.each(Object.entries(MAX_TEXT_LENGTHS))('rejects %s over %i characters', (fieldName, limit) => {
     expect(getFieldError(fieldName, 'x'.repeat(limit + 1))).toContain(`${limit} characters`);
+  });
+
+  it('accepts Tamil prose at the limit', () => {
+    const text = 'ஆக்சிஜன் உருளை இடதுபுற இருக்கையின் கீழே. '.repeat(4).slice(0, 160);
+
+    expect(getFieldError('evacRoute', text)).toBeUndefined();
+  });
+
+  it('rejects letters so wide that they would print too small', () => {
+    expect(getFieldError('evacRoute', 'ஔ'.repeat(160))).toMatch(/too small to read/);
   });
 
   it('joins lines pasted into a one-line field', () => {
@@ -91,6 +102,12 @@ describe('radio details', () => {
   it('omits a blank optional field', () => {
     expect(planDraftSchema.parse({ ...SAMPLE_PLAN, mmsi: ' ' })).not.toHaveProperty('mmsi');
   });
+});
+
+it('reports an excluded hotline while other fields are unfinished', () => {
+  const { error } = planDraftSchema.safeParse(createPlanDraft({ hotlineNumber: '+390642118685' }));
+
+  expect(error.issues.map(({ path }) => path[0])).toContain('hotlineNumber');
 });
 
 it('rejects an unknown region', () => {

@@ -10,6 +10,7 @@ export interface TextBox {
 
 export const LINE_HEIGHT_EM = 1.2;
 
+const MIN_LEGIBLE_FONT_SIZE_PT = 7.5;
 const MM_PER_PT = 25.4 / 72;
 const FONT_SIZE_STEP_PT = 0.25;
 
@@ -21,21 +22,24 @@ const GLYPH_WIDTHS: { pattern: RegExp; widthEm: number }[] = [
   { pattern: /[a-z]/, widthEm: 0.64 },
   { pattern: /[\d+]/, widthEm: 0.7 },
   { pattern: /[!-~]/, widthEm: 0.8 },
-  // Combining accents, and Thai vowel and tone marks.
-  { pattern: /[\u0300-\u036F\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]/, widthEm: 0 },
-  // Lower-case Latin-1, Greek and Cyrillic.
-  { pattern: /[æжмфшщыюφψω]/, widthEm: 1 },
+  // Accents and vowel signs: above or below a letter, then beside it.
+  { pattern: /\p{Mn}/u, widthEm: 0 },
+  { pattern: /\p{Mc}/u, widthEm: 0.7 },
+  // Accented Latin, Greek and Cyrillic: the wide letters, lower case, then the rest.
+  { pattern: /[æœжмфшщыюљњφψω]/i, widthEm: 1.12 },
   { pattern: /[à-ÿά-ώа-я]/, widthEm: 0.7 },
+  { pattern: /[\u00C0-\u052F\u1E00-\u1FFF]/, widthEm: 0.85 },
   // Arabic letters, which narrow when they join.
   { pattern: /[\u0633-\u0638]/, widthEm: 1.15 },
   { pattern: /[\u0621-\u064A]/, widthEm: 0.75 },
-  // Hebrew and Thai; Chinese, Japanese and Korean.
-  { pattern: /[\u0590-\u05FF\u0E01-\u0E59]/, widthEm: 0.95 },
+  // Hebrew, Thaana, Devanagari to Odia, and Thai; Chinese, Japanese and Korean.
+  { pattern: /[\u0590-\u05FF\u0780-\u07A5\u0904-\u0B7F\u0E01-\u0E59]/, widthEm: 0.95 },
   { pattern: /[\u3000-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]/, widthEm: 1.02 },
   // Whole-word Arabic ligatures, long dashes and cuneiform.
   { pattern: /[\uFDF0-\uFDFF\u2E3A\u2E3B\u{12000}-\u{1254F}]/u, widthEm: 11 },
-  // Tamil to Sinhala, Myanmar, Khmer, Balinese and Javanese.
-  { pattern: /[\u0B80-\u0DFF\u1000-\u109F\u1780-\u17FF\u1B00-\u1B7F\uA980-\uA9DF]/, widthEm: 2 },
+  // Tamil to Sinhala, Myanmar and Khmer: the wide letters, then a mean with a margin.
+  { pattern: /[ஊஔணஹౠಊೠഅആഈഊഐഔഝൺඎඐဪဿ]/, widthEm: 2 },
+  { pattern: /[\u0B80-\u0DFF\u1000-\u109F\u1780-\u17FF]/, widthEm: 1.12 },
 ];
 const DEFAULT_WIDTH_EM = 1.35;
 
@@ -64,22 +68,31 @@ function countWrappedLines(words: number[][], lineWidthEm: number): number {
   return lineCount;
 }
 
-export function fitFontSizePt(text: string, box: TextBox): number {
-  const { widthMm, heightMm, maxFontSizePt, maxLineCount = Infinity } = box;
-  const paragraphs = text
+/** Paragraphs of words of glyph widths. */
+function estimateTextWidths(text: string): number[][][] {
+  return text
     .split('\n')
     .map((line) => line.split(' ').map((word) => Array.from(word, estimateGlyphWidthEm)));
+}
 
-  const isOverflowing = (fontSizePt: number): boolean => {
-    const emMm = fontSizePt * MM_PER_PT;
-    const lineCount = paragraphs.reduce(
-      (count, words) => count + countWrappedLines(words, widthMm / emMm),
-      0,
-    );
-    return lineCount > maxLineCount || lineCount * LINE_HEIGHT_EM * emMm > heightMm;
-  };
+function isOverflowing(paragraphs: number[][][], box: TextBox, fontSizePt: number): boolean {
+  const { widthMm, heightMm, maxLineCount = Infinity } = box;
+  const emMm = fontSizePt * MM_PER_PT;
+  const lineCount = paragraphs.reduce(
+    (count, words) => count + countWrappedLines(words, widthMm / emMm),
+    0,
+  );
+  return lineCount > maxLineCount || lineCount * LINE_HEIGHT_EM * emMm > heightMm;
+}
 
-  let fontSizePt = maxFontSizePt;
-  while (isOverflowing(fontSizePt)) fontSizePt -= FONT_SIZE_STEP_PT;
+export function fitFontSizePt(text: string, box: TextBox): number {
+  const paragraphs = estimateTextWidths(text);
+  let fontSizePt = box.maxFontSizePt;
+  while (isOverflowing(paragraphs, box, fontSizePt)) fontSizePt -= FONT_SIZE_STEP_PT;
   return fontSizePt;
+}
+
+/** The forms reject a text that fits its box only at a smaller size. */
+export function isLegibleInBox(text: string, box: TextBox): boolean {
+  return !isOverflowing(estimateTextWidths(text), box, MIN_LEGIBLE_FONT_SIZE_PT);
 }

@@ -1,9 +1,8 @@
 // Renders a plan as one A5 sheet, for the app's PDF and the web page alike.
 import Mustache from 'mustache';
 
-import { DISTRESS_CHANNEL } from '@/src/emergencyNumbers/regions';
+import { DISTRESS_CHANNEL, findHotlineLabel } from '@/src/emergencyNumbers/regions';
 import type { SheetPlan } from '@/src/plans/actionPlan';
-import { findHotlineLabel } from '@/src/plans/bundledNumbers';
 import { formatPlanField, formatRevisionDate } from '@/src/plans/formatPlanField';
 import { PLAN_FIELDS } from '@/src/plans/planForm';
 
@@ -11,25 +10,7 @@ import { fitFontSizePt, type TextBox } from './fitFontSize';
 import { renderQrSvg } from './renderQrSvg';
 import { SHEET_STYLES } from './sheetStyles';
 import { SHEET_PARTIALS, SHEET_TEMPLATE } from './sheetTemplate';
-
-const EQUIPMENT_BOX = { widthMm: 91, heightMm: 8.6, maxFontSizePt: 13 };
-
-// Every field has a box of fixed size, so no text can reach the QR code or add a page.
-// The box of a blank field stays, to be filled in by hand.
-const TEXT_BOXES = {
-  name: { widthMm: 132, heightMm: 9.6, maxFontSizePt: 21 },
-  siteOrVessel: { widthMm: 92, heightMm: 6.8, maxFontSizePt: 13 },
-  localNumber: { widthMm: 80, heightMm: 17.8, maxFontSizePt: 42, maxLineCount: 1 },
-  hotlineNumber: { widthMm: 124, heightMm: 15.3, maxFontSizePt: 36, maxLineCount: 1 },
-  callSign: { widthMm: 30, heightMm: 6, maxFontSizePt: 12 },
-  mmsi: { widthMm: 30, heightMm: 6, maxFontSizePt: 12 },
-  radioChannel: { widthMm: 58, heightMm: 6, maxFontSizePt: 12 },
-  oxygenLocation: EQUIPMENT_BOX,
-  kitLocation: EQUIPMENT_BOX,
-  aedLocation: EQUIPMENT_BOX,
-  nearestChamber: { widthMm: 60, heightMm: 22, maxFontSizePt: 11.5 },
-  evacRoute: { widthMm: 60, heightMm: 33, maxFontSizePt: 11.5 },
-} satisfies Record<string, TextBox>;
+import { TEXT_BOXES, type TextBoxName } from './textBoxes';
 
 // A browser would break a link at its punctuation, into more lines than `fitFontSizePt` counts.
 const UNSPACED_RUN = /[!-~]{20}/;
@@ -41,7 +22,7 @@ interface FittedField extends TextBox {
   lineBreak: 'auto' | 'anywhere';
 }
 
-function fitField(plan: SheetPlan, fieldName: keyof typeof TEXT_BOXES): FittedField {
+function fitField(plan: SheetPlan, fieldName: TextBoxName): FittedField {
   const text = formatPlanField(plan, fieldName);
   const box = TEXT_BOXES[fieldName];
   return {
@@ -62,7 +43,7 @@ export function renderSheetMarkup(plan: SheetPlan, qrSvg: string | null): string
     regionName: formatPlanField(plan, 'regionCode'),
     localNumber: fitField(plan, 'localNumber'),
     hotlineNumber: fitField(plan, 'hotlineNumber'),
-    hotlineLabel: findHotlineLabel(plan),
+    hotlineLabel: findHotlineLabel(plan.regionCode, plan.hotlineNumber),
     distressChannel: DISTRESS_CHANNEL,
     radioDetails: [
       fitField(plan, 'callSign'),

@@ -10,6 +10,10 @@ it('sets wide glyphs smaller than as many narrow ones', () => {
   expect(fitFontSizePt('W'.repeat(60), BOX)).toBeLessThan(fitFontSizePt('i'.repeat(60), BOX));
 });
 
+it('gives no width to the marks above and below letters', () => {
+  expect(fitFontSizePt('க்'.repeat(40), BOX)).toBe(fitFontSizePt('க'.repeat(40), BOX));
+});
+
 it('shrinks until each typed line fits the height', () => {
   // 10 mm is 28.3 pt, and four lines need 4.8 em.
   expect(fitFontSizePt('1\n2\n3\n4', BOX)).toBe(5.75);
