@@ -2,22 +2,16 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
-import { CasualtyHeader, NewCasualtySheet } from '@/components/call-script/CasualtyHeader';
+import { CasualtyHeader } from '@/components/call-script/CasualtyHeader';
 import { DetailSheet } from '@/components/call-script/DetailSheet';
 import { DoctorNoteField } from '@/components/call-script/DoctorNotes';
-import { PhoneScript } from '@/components/call-script/PhoneScript';
-import { RadioScript } from '@/components/call-script/RadioScript';
+import { NewCasualtySheet } from '@/components/call-script/NewCasualtySheet';
+import { ScriptContent } from '@/components/call-script/ScriptContent';
 import { IdleIncidentNotice } from '@/components/incident/IdleIncidentNotice';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { ScriptField } from '@/src/callScript/scriptLine';
-import { useLocation } from '@/src/context/LocationContext';
-import { useDepthUnit } from '@/src/hooks/useDepthUnit';
-import { useLocationProblem } from '@/src/hooks/useLocationProblem';
-import { useNow } from '@/src/hooks/useNow';
-import { useScriptIncident } from '@/src/hooks/useScriptIncident';
 
 const CHANNEL_OPTIONS = [
   { value: 'phone', label: 'Phone' },
@@ -29,14 +23,6 @@ export function CallScriptScreen({ navigation, route }: ScreenProps<'CallScript'
   const [openSheet, setOpenSheet] = useState<ScriptField | 'newCasualty' | null>(null);
   const [noteText, setNoteText] = useState('');
   const { discardSheet } = useDiscardGuard(noteText.trim() !== '');
-  const locationProblem = useLocationProblem();
-  const input = {
-    incident: useScriptIncident().incident,
-    fix: useLocation().fix,
-    depthUnit: useDepthUnit(),
-    now: useNow(),
-  };
-  const Script = channel === 'phone' ? PhoneScript : RadioScript;
 
   // A swipe back would lose what is being typed in a sheet.
   useEffect(() => navigation.setOptions({ gestureEnabled: !openSheet }), [navigation, openSheet]);
@@ -63,10 +49,7 @@ export function CallScriptScreen({ navigation, route }: ScreenProps<'CallScript'
       />
       <IdleIncidentNotice />
       <CasualtyHeader onChangeCasualty={() => setOpenSheet('newCasualty')} />
-      {locationProblem?.isAccessMissing && locationProblem.action && (
-        <ActionButton icon="navigate" appearance="tint" {...locationProblem.action} />
-      )}
-      <Script input={input} onEdit={setOpenSheet} />
+      <ScriptContent channel={channel} onEdit={setOpenSheet} />
     </ScreenLayout>
   );
 }

@@ -1,7 +1,6 @@
 // The first screen. The root layout draws its title and the two large call buttons above it.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { IncidentActions } from '@/components/home/IncidentActions';
 import { NotRespondingButton } from '@/components/home/NotRespondingButton';
@@ -13,10 +12,9 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { TileGrid } from '@/components/ui/TileGrid';
 import { useIncidentStore } from '@/src/context/IncidentContext';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useStore } from '@/src/hooks/useStore';
 import { DISCLAIMER } from '@/src/text/disclaimer';
-
-const LARGE_FONT_SCALE = 1.3;
 
 export function HomeScreen(): ReactElement {
   const { navigate } = useNavigation();
@@ -24,7 +22,7 @@ export function HomeScreen(): ReactElement {
     incidents.some(({ closedAt }) => closedAt !== null),
   );
   // With large text the region panel would push "Not responding?" off the screen.
-  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isTextLarge = useIsLargeText();
 
   return (
     <ScreenLayout>

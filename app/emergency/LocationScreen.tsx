@@ -42,7 +42,7 @@ export function LocationScreen(): ReactElement {
 
   return (
     <ScreenLayout
-      eyebrow="Read this aloud"
+      eyebrow={hasReadout ? 'Read this aloud' : 'For the rescuers'}
       title="Your location"
       footer={footer}
       sheet={isTyping && <DetailSheet field="locationText" onClose={() => setIsTyping(false)} />}

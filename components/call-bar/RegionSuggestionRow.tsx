@@ -31,14 +31,15 @@ function SuggestionControls({ reason, region }: RegionSuggestion): ReactElement 
   const styles = useStyles();
   const { maxFontScale } = useBarMetrics();
   const [, setOverrideRegionCode] = useSetting(REGION_OVERRIDE_SETTING);
-  const hasPlan = useActivePlan() !== null;
+  const { fixArea } = useCallNumbers();
+  const automaticRegionCode = (useActivePlan() ?? fixArea)?.regionCode;
   const target = getRegionTarget(region);
   const message = reason === 'inside' ? `You seem to be in ${region.name}` : `Near ${region.name}`;
   useAnnouncement(message);
 
   function switchRegion(): void {
-    // Following the position, where that suffices, keeps the numbers right on the next trip too.
-    setOverrideRegionCode(reason === 'inside' && !hasPlan ? null : region.regionCode);
+    // An override would outlast this trip, so it is set only where the plan or fix does not suffice.
+    setOverrideRegionCode(region.regionCode === automaticRegionCode ? null : region.regionCode);
   }
 
   return (

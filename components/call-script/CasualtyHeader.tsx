@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextLink } from '@/components/ui/TextLink';
 import { formatTimeOfDay } from '@/src/callScript/spokenTime';
-import { useIncidentStore, useOpenIncident } from '@/src/context/IncidentContext';
+import { useOpenIncident } from '@/src/context/IncidentContext';
 import { useNow } from '@/src/hooks/useNow';
 import { spacing } from '@/src/ui/tokens';
 
@@ -26,26 +25,6 @@ export function CasualtyHeader({
       </AppText>
       <TextLink label="Different person?" onPress={onChangeCasualty} />
     </View>
-  );
-}
-
-export function NewCasualtySheet({ onClose }: { onClose: () => void }): ReactElement {
-  const incidentStore = useIncidentStore();
-
-  function startNewIncident(): void {
-    incidentStore.closeIncidentForNewCasualty();
-    incidentStore.updateIncident({});
-    onClose();
-  }
-
-  return (
-    <ConfirmSheet
-      title="A different person?"
-      message="This closes the open incident and starts an empty one. The old record stays under Past incidents."
-      confirmLabel="Start new"
-      onConfirm={startNewIncident}
-      onCancel={onClose}
-    />
   );
 }
 

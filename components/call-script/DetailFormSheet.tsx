@@ -24,11 +24,21 @@ export function DetailFormSheet({
   onClose,
   alternative,
 }: DetailFormSheetProps): ReactElement {
-  const { control, formState, handleSubmit } = useForm<DetailTexts, unknown, IncidentChanges>({
+  const { control, formState, handleSubmit, setFocus } = useForm<
+    DetailTexts,
+    unknown,
+    IncidentChanges
+  >({
     defaultValues: Object.fromEntries(inputs.map(({ name, value }) => [name, String(value ?? '')])),
     resolver: zodResolver(schema),
   });
   const submitForm = (): void => void handleSubmit(onSave)();
+
+  function finishInput(inputIndex: number): void {
+    const nextInput = inputs.at(inputIndex + 1);
+    if (nextInput) setFocus(nextInput.name);
+    else submitForm();
+  }
 
   return (
     <EditorSheet title={title} isDirty={formState.isDirty} onSave={submitForm} onClose={onClose}>
@@ -66,7 +76,9 @@ export function DetailFormSheet({
                 value={field.value}
                 error={fieldState.error?.message}
                 onChangeText={field.onChange}
-                onSubmitEditing={inputs.length === 1 ? submitForm : undefined}
+                returnKeyType={inputIndex === inputs.length - 1 ? 'done' : 'next'}
+                submitBehavior="submit"
+                onSubmitEditing={() => finishInput(inputIndex)}
               />
             </>
           )}

@@ -1,27 +1,30 @@
-// Advice for the caller that is not read aloud, with its sources.
+// Advice for the caller that is not read aloud, each sentence with its sources.
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { CitationChips } from '@/components/first-aid/CitationChips';
+import { CitationLine } from '@/components/first-aid/CitationLine';
 import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
-import type { CallGuidance } from '@/src/callScript/callGuidance';
+import type { CallAdvice } from '@/src/callScript/callGuidance';
 
 export function GuidanceCard({
   title,
-  guidance,
+  advice,
 }: {
   title: string;
-  guidance: CallGuidance;
+  advice: CallAdvice[];
 }): ReactElement {
   return (
     <CardContainer>
       <AppText role="heading" variant="eyebrow" color="secondaryText">
         {title}
       </AppText>
-      {guidance.texts.map((text) => (
-        <AppText key={text}>{text}</AppText>
+      {advice.map(({ text, factKey, sourceIds }) => (
+        <View key={factKey}>
+          <AppText>{text}</AppText>
+          <CitationLine sourceIds={sourceIds} />
+        </View>
       ))}
-      <CitationChips sourceIds={guidance.sourceIds} />
     </CardContainer>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { buildPhoneScript } from '@/src/callScript/buildPhoneScript';
-import { HOTLINE_GUIDANCE } from '@/src/callScript/callGuidance';
+import { HOTLINE_ADVICE } from '@/src/callScript/callGuidance';
 import type { ScriptField, ScriptInput } from '@/src/callScript/scriptLine';
 
 import { DiverQuestion } from './DiverQuestion';
@@ -33,7 +33,7 @@ export function PhoneScript({ input, onEdit }: PhoneScriptProps): ReactElement {
             icon="analytics"
             onPress={() => navigation.navigate('IncidentDives', { incidentId })}
           />
-          <GuidanceCard title="On the hotline" guidance={HOTLINE_GUIDANCE} />
+          <GuidanceCard title="On the hotline" advice={HOTLINE_ADVICE} />
         </>
       )}
       {diverInvolved !== null && <DiverQuestion />}

@@ -11,6 +11,7 @@ import type { ScriptField, ScriptInput } from '@/src/callScript/scriptLine';
 import { DISTRESS_CHANNEL } from '@/src/emergencyNumbers/regions';
 
 import { GuidanceCard } from './GuidanceCard';
+import { OutOfRegionPlanNotice } from './OutOfRegionPlanNotice';
 import { ScriptCard } from './ScriptCard';
 
 interface RadioScriptProps {
@@ -20,7 +21,7 @@ interface RadioScriptProps {
 
 export function RadioScript({ input, onEdit }: RadioScriptProps): ReactElement {
   const [selectedCall, setSelectedCall] = useState<RadioCall>('mayday');
-  const { purpose, instruction, guidance } = RADIO_CALLS[selectedCall];
+  const { purpose, adviceBefore, adviceAfter } = RADIO_CALLS[selectedCall];
   const planChannel = input.incident.plan?.radioChannel;
   return (
     <>
@@ -42,10 +43,11 @@ export function RadioScript({ input, onEdit }: RadioScriptProps): ReactElement {
         tone={selectedCall === 'mayday' ? 'emergency' : 'warning'}
         icon="radio"
         title={`VHF channel ${DISTRESS_CHANNEL}`}
-        message={instruction}
+        message={adviceBefore.map(({ text }) => text).join(' ')}
       />
+      {!input.incident.details.vessel && <OutOfRegionPlanNotice />}
       <ScriptCard paragraphs={buildRadioScript(input, selectedCall)} onEdit={onEdit} />
-      <GuidanceCard title="After you say Over" guidance={guidance} />
+      <GuidanceCard title="Step by step" advice={[...adviceBefore, ...adviceAfter]} />
       {planChannel && planChannel !== DISTRESS_CHANNEL && (
         <Notice
           tone="primary"

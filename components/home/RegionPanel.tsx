@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { TextLink } from '@/components/ui/TextLink';
 import { useCallNumbers } from '@/src/context/CallNumbersContext';
-import { useLocationProblem } from '@/src/hooks/useLocationProblem';
+import { useLocationAccessProblem, useLocationProblem } from '@/src/hooks/useLocationProblem';
 import { useNumberOrigin } from '@/src/hooks/useNumberOrigin';
 import { spacing } from '@/src/ui/tokens';
 
@@ -47,16 +47,17 @@ function RegionControls(): ReactElement {
   const { source } = useCallNumbers().callNumbers;
   const origin = useNumberOrigin();
   const problem = useLocationProblem();
+  const accessProblem = useLocationAccessProblem();
   const openPicker = (): void => navigation.navigate('RegionPicker');
   const isRegionKnown = source !== 'fallback';
   const followsPosition = source === 'location' || source === 'fallback';
 
-  if (followsPosition && problem?.isAccessMissing && problem.action) {
+  if (followsPosition && accessProblem) {
     return (
       <>
         {isRegionKnown && <OriginRow text={origin} />}
         <View style={styles.linkRow}>
-          <TextLink icon="navigate" {...problem.action} />
+          <TextLink icon="navigate" {...accessProblem.action} />
           <TextLink label="Choose region" onPress={openPicker} />
         </View>
       </>

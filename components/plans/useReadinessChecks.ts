@@ -7,11 +7,13 @@ import { useLocation } from '@/src/context/LocationContext';
 import { useActivePlan, usePlans } from '@/src/context/PlansContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { suggestRegion } from '@/src/emergencyNumbers/suggestRegion';
-import { useLocationProblem } from '@/src/hooks/useLocationProblem';
+import { useLocationAccessProblem, useLocationProblem } from '@/src/hooks/useLocationProblem';
 import { useNow } from '@/src/hooks/useNow';
 import { useNumberOrigin } from '@/src/hooks/useNumberOrigin';
+import { useOutOfRegionPlan } from '@/src/hooks/useOutOfRegionPlan';
 import { useSoundTest } from '@/src/hooks/useSoundTest';
 import { formatFixAge } from '@/src/location/positionFix';
+import { formatPlanField } from '@/src/plans/formatPlanField';
 
 export interface ReadinessCheck {
   isReady: boolean;
@@ -66,14 +68,18 @@ export function usePlanCheck(): ReadinessCheck {
   const navigation = useNavigation();
   const activePlan = useActivePlan();
   const { plans } = usePlans();
+  const outOfRegionPlan = useOutOfRegionPlan();
+  const chooseAction = {
+    label: 'Choose a plan',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Plans' }, { pop: true }),
+  };
 
-  if (activePlan) return createPassedCheck(activePlan.name);
-  if (plans.length > 0) {
-    return createPendingCheck('None of your plans is in use.', {
-      label: 'Choose a plan',
-      onPress: () => navigation.navigate('Tabs', { screen: 'Plans' }, { pop: true }),
-    });
+  if (outOfRegionPlan) {
+    const regionName = formatPlanField(outOfRegionPlan, 'regionCode');
+    return createPendingCheck(`${outOfRegionPlan.name} is for ${regionName}.`, chooseAction);
   }
+  if (activePlan) return createPassedCheck(activePlan.name);
+  if (plans.length > 0) return createPendingCheck('None of your plans is in use.', chooseAction);
   return createPendingCheck('Ask the crew if the boat has a Topside sheet.', {
     label: 'Scan sheet',
     onPress: () => navigation.navigate('ScanSheet'),
@@ -81,22 +87,16 @@ export function usePlanCheck(): ReadinessCheck {
 }
 
 export function usePositionCheck(): ReadinessCheck {
-  const { openSystemSettings } = useServices();
-  const { access, requestLocation } = useLocation();
+  const { access } = useLocation();
+  const accessProblem = useLocationAccessProblem();
   const problem = useLocationProblem();
 
-  // Access is checked first, because a stored fix outlives a permission given "only this time".
-  if (access === 'undetermined' || access === 'denied') {
-    return createPendingCheck('Allow it now, so nothing asks in an emergency.', {
-      label: 'Use my location',
-      onPress: requestLocation,
-    });
-  }
-  if (access === 'blocked' || access === 'servicesOff') {
-    return createPendingCheck('Location is off for Topside in the phone’s settings.', {
-      label: 'Turn on location',
-      onPress: openSystemSettings,
-    });
+  if (accessProblem) {
+    const message =
+      access === 'servicesOff'
+        ? 'Location is switched off on this phone.'
+        : 'Allow it now, so nothing asks in an emergency.';
+    return createPendingCheck(message, accessProblem.action);
   }
   if (!problem) return createPassedCheck('Found, and needs no signal');
   return {

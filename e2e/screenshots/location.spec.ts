@@ -79,6 +79,15 @@ test('location denied', async ({ page }) => {
   await captureScreen(page, 'location-typed');
 });
 
+test('location switched off', async ({ page }) => {
+  await openPreview(page, { location: 'switched-off', dialer: 'fails' });
+  await captureScreen(page, 'home-location-switched-off');
+  await pressControl(page, 'Location');
+  await captureScreen(page, 'location-switched-off');
+  await pressControl(page, /^Call local emergency/);
+  await captureScreen(page, 'numbers-dialler-failed');
+});
+
 test('call script', async ({ page }) => {
   await openPreview(page, { location: 'granted' });
   await pressControl(page, 'Call script');
@@ -115,6 +124,8 @@ test('call script', async ({ page }) => {
   await pressControl(page, 'Save');
   await scrollToText(page, 'Doctor said ·');
   await captureScreen(page, 'script-doctor-said');
+  await scrollToText(page, 'how much oxygen');
+  await captureScreen(page, 'script-hotline-advice');
   await pressControl(page, 'Different person?');
   await captureScreen(page, 'script-different-person');
   await pressControl(page, 'Cancel');

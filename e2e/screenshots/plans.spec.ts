@@ -61,6 +61,41 @@ test('scanning and using a plan', async ({ page }) => {
   await page.getByText('Use this plan').waitFor();
   await pressControl(page, 'Back');
   await captureWithText(page, 'plans', 'Your plans');
+
+  await pressControl(page, 'Scan sheet');
+  await pressControl(page, 'Revised', 'radio');
+  await captureWithText(page, 'plan-review-revised', 'You already have this plan');
+  await pressControl(page, 'Replace mine');
+  await page.getByText('In use on the call buttons').waitFor();
+  await pressControl(page, 'Back');
+
+  await pressControl(page, 'Scan sheet');
+  await pressControl(page, 'Old hotline', 'radio');
+  await captureWithText(page, 'plan-review-older', 'You have a newer version');
+  await captureWithText(page, 'plan-review-excluded-hotline', 'Use +39');
+});
+
+test('a plan in the call bar and the radio call', async ({ page }) => {
+  await openPreview(page, { location: 'granted' });
+  await openTab(page, 'Plans');
+  await pressControl(page, 'Scan sheet');
+  await pressControl(page, 'Own hotline', 'radio');
+  await pressControl(page, 'Save plan');
+  await pressControl(page, 'Use this plan');
+  await pressControl(page, 'Back');
+  await openTab(page, 'Emergency');
+  await captureScreen(page, 'home-plan');
+
+  await changeScenario(page, 'position', 'australia');
+  await captureScreen(page, 'home-plan-from-last-trip');
+  await pressControl(page, 'Switch to Australia');
+  await pressControl(page, 'No signal? Use the radio');
+  await captureWithText(page, 'script-radio-plan-from-last-trip', 'stop using that plan');
+  await pressControl(page, 'Back');
+  await openTab(page, 'Plans');
+  await captureScreen(page, 'plans-overridden');
+  await pressControl(page, /^North reefs day boat/);
+  await captureScreen(page, 'plan-overridden');
 });
 
 test('plan editor', async ({ page }) => {

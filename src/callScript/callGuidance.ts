@@ -1,58 +1,102 @@
-// Advice around a call. `factKeys` are rows of docs/evidence/calls.md.
+// Advice around a call. Each `factKey` is a row of docs/evidence/calls.md.
 import type { RadioCall } from './buildRadioScript';
 
-export interface CallGuidance {
-  texts: string[];
-  factKeys: string[];
+export interface CallAdvice {
+  text: string;
+  factKey: string;
   sourceIds: string[];
 }
 
 interface RadioCallText {
   label: string;
   purpose: string;
-  instruction: string;
-  guidance: CallGuidance;
+  adviceBefore: CallAdvice[];
+  adviceAfter: CallAdvice[];
 }
 
-export const HOTLINE_GUIDANCE: CallGuidance = {
-  texts: [
-    'If life is at risk, call the local emergency number first and the hotline second.',
-    'Be ready to give every dive of the last 48 hours, any flight or travel to altitude since, and a DAN membership number if there is one.',
-    'If the call drops and nobody rings back within minutes, call again.',
-  ],
-  factKeys: [
-    'dive-hotline.1',
-    'dive-hotline.7',
-    'dive-hotline.15',
-    'dive-hotline.17',
-    'dive-hotline.18',
-  ],
-  sourceIds: ['dan-hotline', 'dan-thalmann-2004', 'nz-underwater-dci'],
+export const HOTLINE_ADVICE: CallAdvice[] = [
+  {
+    text: 'If life is at risk, call the local emergency number first and the hotline second.',
+    factKey: 'dive-hotline.1',
+    sourceIds: ['dan-hotline', 'dan-thalmann-2004'],
+  },
+  {
+    text: 'Cover every dive of the last 48 hours, with surface intervals, ascent rates and gases.',
+    factKey: 'dive-hotline.7',
+    sourceIds: ['dan-thalmann-2004'],
+  },
+  {
+    text: 'Say what first aid you gave, when and how you gave oxygen, and whether it helped.',
+    factKey: 'dive-hotline.9',
+    sourceIds: ['dan-thalmann-2004'],
+  },
+  { text: 'Say how much oxygen you have left.', factKey: 'dive-hotline.16', sourceIds: [] },
+  {
+    text: 'Mention any earlier decompression illness.',
+    factKey: 'dive-hotline.12',
+    sourceIds: ['nz-underwater-dci', 'us-navy-diving-manual'],
+  },
+  {
+    text: 'Mention diving at altitude, or travel to altitude since the dive.',
+    factKey: 'dive-hotline.15',
+    sourceIds: ['nz-underwater-dci'],
+  },
+  {
+    text: 'Give their DAN membership number if they have one.',
+    factKey: 'dive-hotline.17',
+    sourceIds: ['dan-hotline', 'dan-hotline-2016'],
+  },
+  {
+    text: 'If a call to DAN drops and they do not ring back within minutes, call again.',
+    factKey: 'dive-hotline.18',
+    sourceIds: ['dan-hotline'],
+  },
+];
+
+const SPEAKING_ADVICE: CallAdvice = {
+  text: 'Hold the talk button and speak slowly.',
+  factKey: 'vhf-mayday.3',
+  sourceIds: ['cobra-vhf-2006'],
+};
+
+const LISTENING_ADVICE: CallAdvice = {
+  text: 'After “Over”, let go of the talk button and listen.',
+  factKey: 'vhf-mayday.13',
+  sourceIds: ['cobra-vhf-2006'],
 };
 
 export const RADIO_CALLS: Record<RadioCall, RadioCallText> = {
   mayday: {
     label: 'MAYDAY',
     purpose: 'Life in danger, or possible decompression illness',
-    instruction:
-      'Use the distress (DSC) button if there is one, and wait up to 15 seconds. Then hold the talk button and speak slowly.',
-    guidance: {
-      texts: ['Let go of the talk button and listen.', 'If nobody answers, repeat the call.'],
-      factKeys: ['vhf-mayday.2', 'vhf-mayday.3', 'vhf-mayday.4', 'vhf-mayday.13', 'vhf-mayday.14'],
-      sourceIds: ['fcc-distress-2020', 'simrad-mca-distress', 'cobra-vhf-2006'],
-    },
+    adviceBefore: [
+      {
+        text: 'Send the distress (DSC) alert if the radio has one. Speak once it is acknowledged, or after about 15 seconds.',
+        factKey: 'vhf-mayday.2',
+        sourceIds: ['simrad-mca-distress'],
+      },
+      SPEAKING_ADVICE,
+    ],
+    adviceAfter: [
+      LISTENING_ADVICE,
+      {
+        text: 'If nobody answers, repeat the call.',
+        factKey: 'vhf-mayday.14',
+        sourceIds: ['motorola-vhf-2011', 'cobra-vhf-2006'],
+      },
+    ],
   },
   panPan: {
     label: 'PAN-PAN',
     purpose: 'A stable person who needs medical advice',
-    instruction: 'Hold the talk button and speak slowly.',
-    guidance: {
-      texts: [
-        'Let go of the talk button and listen.',
-        'If things get worse, call again with MAYDAY.',
-      ],
-      factKeys: ['vhf-pan-pan.1', 'vhf-mayday.3', 'vhf-mayday.13', 'vhf-pan-pan.7'],
-      sourceIds: ['maritime-knowledge-urgency', 'yachting-monthly-mayday', 'cobra-vhf-2006'],
-    },
+    adviceBefore: [SPEAKING_ADVICE],
+    adviceAfter: [
+      LISTENING_ADVICE,
+      {
+        text: 'If things get worse, call again with MAYDAY.',
+        factKey: 'vhf-pan-pan.7',
+        sourceIds: ['yachting-monthly-mayday'],
+      },
+    ],
   },
 };

@@ -78,7 +78,7 @@ export function buildHistoryLines({ details }: Incident): ScriptLine[] {
   const { ageYears, medicalHistory = null, allergies = null } = details;
   return [
     { before: 'They are', value: formatAge(ageYears), field: 'age' },
-    { before: 'Medical history:', value: medicalHistory, field: 'medicalHistory' },
+    { before: 'Medical history and medicines:', value: medicalHistory, field: 'medicalHistory' },
     { before: 'Allergies:', value: allergies, field: 'allergies' },
   ];
 }

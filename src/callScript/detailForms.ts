@@ -7,10 +7,10 @@ import {
   type DepthUnit,
   roundDepth,
 } from '@/src/dives/depthUnit';
-import { parseDecimal } from '@/src/dives/parseDecimal';
 import type { Incident } from '@/src/incident/incident';
 
 import { getVessel } from './buildRadioScript';
+import { createDigitsSchema, createNumberSchema, textSchema } from './detailSchemas';
 import { changeDetails, changeLastDive, type IncidentChanges } from './incidentChanges';
 import type { TypedField } from './scriptLine';
 
@@ -34,30 +34,6 @@ export interface DetailForm {
 }
 
 const MAX_DEPTH_M = 350;
-
-const textSchema = z
-  .string()
-  .trim()
-  .transform((text) => text || undefined);
-
-function createPatternSchema(
-  pattern: RegExp,
-  message: string,
-): z.ZodType<string | undefined, string> {
-  return textSchema.refine((text) => text === undefined || pattern.test(text), message);
-}
-
-function createNumberSchema(
-  kind: 'number' | 'whole number',
-  min: number,
-  max: number,
-): z.ZodType<number | undefined, string> {
-  const message = `Enter a ${kind} from ${min} to ${max}.`;
-  const numberSchema = kind === 'number' ? z.number(message) : z.int(message);
-  return textSchema
-    .transform((text) => (text === undefined ? undefined : (parseDecimal(text) ?? NaN)))
-    .pipe(numberSchema.min(min, message).max(max, message).optional());
-}
 
 function createTextForm(
   title: string,
@@ -121,7 +97,7 @@ function createCallerForm(incident: Incident): DetailForm {
     ],
     schema: z
       .object({
-        callbackNumber: createPatternSchema(/^(\D*\d){5}/, 'Enter the whole phone number.'),
+        callbackNumber: createDigitsSchema(/^(\D*\d){5}/, 'Enter the whole phone number.'),
         callerName: textSchema,
       })
       .transform((values) => changeDetails(incident, values)),
@@ -146,7 +122,7 @@ function createVesselForm(incident: Incident): DetailForm {
       .object({
         name: textSchema,
         callSign: textSchema,
-        mmsi: createPatternSchema(/^(\d[ -]?){9}$/, 'An MMSI has 9 digits.'),
+        mmsi: createDigitsSchema(/^(\d[ -]?){9}$/, 'An MMSI has 9 digits.'),
       })
       .transform((vessel) => changeDetails(incident, { vessel })),
   };

@@ -8,12 +8,17 @@ import {
   isCurrent,
   type PositionFix,
 } from '@/src/location/positionFix';
+import { MS_PER_MINUTE } from '@/src/time/timestamp';
 
 import type { ScriptInput, ScriptLine } from './scriptLine';
 
 type DistanceText = 'kmText' | 'nauticalText';
 
+// The coordinates of an earlier trip would send rescuers to the wrong place.
+const MAX_SPOKEN_FIX_AGE_MS = 24 * 60 * MS_PER_MINUTE;
+
 function buildFixLines(fix: PositionFix, nowMs: number, distanceText: DistanceText): ScriptLine[] {
+  if (nowMs - fix.atMs > MAX_SPOKEN_FIX_AGE_MS) return [];
   const age = formatFixAge(fix, nowMs);
   const { town, settlement } = describePosition(fix);
   const landmarks = settlement ? [town, settlement] : [town];

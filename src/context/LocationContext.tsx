@@ -33,9 +33,10 @@ export function LocationProvider({ children }: PropsWithChildren): ReactElement 
   }, [liveFix, storedFix, storeFix]);
 
   useEffect(() => {
-    if (incident && fix && shouldLogFix(incident, fix, clock.getTimestamp().epochMs)) {
-      incidentStore.logEvent(createLocationEvent(fix));
-    }
+    if (!incident || !fix || !shouldLogFix(incident, fix, clock.getTimestamp().epochMs)) return;
+    // Naming the place loads the gazetteer, which must not delay the tap that opened the incident.
+    const timer = setTimeout(() => incidentStore.logEvent(createLocationEvent(fix)));
+    return () => clearTimeout(timer);
   }, [incident, fix, clock, incidentStore]);
 
   const value = useMemo(

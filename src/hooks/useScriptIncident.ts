@@ -24,7 +24,7 @@ export function useScriptIncident(): ScriptIncident {
   const incidentStore = useIncidentStore();
   const plan = useActivePlan();
   const [callbackNumber, storeCallbackNumber] = useSetting(CALLBACK_NUMBER_SETTING);
-  const incident = useOpenIncident() ?? { ...createIncident('', clock.getTimestamp()), plan };
+  const incident = useOpenIncident() ?? createIncident('', clock.getTimestamp());
 
   function saveChanges(changes: IncidentChanges): void {
     incidentStore.updateIncident(changes);
@@ -34,7 +34,8 @@ export function useScriptIncident(): ScriptIncident {
   }
 
   return {
-    incident: { ...incident, details: { callbackNumber, ...incident.details } },
+    // The record keeps the plan of its start, but a call must name the boat that is in use now.
+    incident: { ...incident, plan, details: { callbackNumber, ...incident.details } },
     saveChanges,
   };
 }

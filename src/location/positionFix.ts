@@ -21,11 +21,6 @@ export function isApproximate(fix: PositionFix): fix is PositionFix & { accuracy
   return fix.accuracyM !== null && fix.accuracyM > MAX_PRECISE_ACCURACY_M;
 }
 
-/** Whether rescuers could find the caller from this fix alone. */
-export function isReliable(fix: PositionFix | null, nowMs: number): boolean {
-  return fix !== null && isCurrent(fix, nowMs) && !isApproximate(fix);
-}
-
 /** Such as "25 minutes ago" for a fix older than 10 minutes, else `null`. */
 export function formatFixAge(fix: PositionFix, nowMs: number): string | null {
   return isCurrent(fix, nowMs) ? null : formatDistanceStrict(fix.atMs, nowMs, { addSuffix: true });

@@ -191,6 +191,43 @@ describe('active plan', () => {
   });
 });
 
+describe('plan left in use from a trip to another region', () => {
+  async function launchInAustralia() {
+    const app = await renderApp({ scenarios: { location: 'granted', position: 'australia' } });
+    await seedPlan(app, { isActive: true });
+    return app;
+  }
+
+  it('is questioned in the radio call', async () => {
+    await launchInAustralia();
+
+    await pressControl('No signal? Use the radio');
+
+    expect(screen.getByText('Are you on MV Blue Heron?')).toBeOnTheScreen();
+  });
+
+  it('leaves the radio call in one tap, even after an incident has recorded it', async () => {
+    await launchInAustralia();
+    await pressControl('You seem to be in Australia');
+    await pressControl('No signal? Use the radio');
+
+    await pressControl('No, stop using that plan');
+
+    expect(screen.queryByText(/MV Blue Heron/)).toBeNull();
+  });
+
+  it('leaves no override behind after a switch back to its region', async () => {
+    const app = await launchInAustralia();
+    await pressControl('Switch to Australia');
+    await app.changeScenarios({ position: 'egypt' });
+
+    await pressControl('Switch to Egypt');
+    await pressControl('Settings');
+
+    expect(getButton('Region, Automatic')).toBeOnTheScreen();
+  });
+});
+
 describe('dialling', () => {
   it.each([
     [/^Call dive hotline/, { ref_id: 'hotline', text: 'Dive hotline, +1 919 684 9111' }],

@@ -109,6 +109,17 @@ describe('call script', () => {
     expect(screen.getByText('Call me back on +44 7700 900123.')).toBeOnTheScreen();
   });
 
+  it('keeps the typed location for a different person', async () => {
+    await renderApp({ scenarios: { location: 'denied' } });
+    await pressControl('Call script');
+    await enterDetail('Add where you are', 'Describe where you are', 'North jetty');
+
+    await pressControl('Different person?');
+    await pressControl('Start new');
+
+    expect(screen.getByText('My location: North jetty.')).toBeOnTheScreen();
+  });
+
   it('saves a doctor’s note once on a double tap', async () => {
     await openDiverScript();
     await enterText('Doctor said', 'Head for port');

@@ -34,7 +34,16 @@ it('asks for the location permission and finds the position', async () => {
 it('offers the system settings when location is denied', async () => {
   await openChecks({ scenarios: { location: 'denied' } });
 
-  expect(screen.getByRole('button', { name: 'Turn on location' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Allow location' })).toBeOnTheScreen();
+});
+
+it("opens the phone's location switch when location is switched off", async () => {
+  const { services } = await openChecks({ scenarios: { location: 'switched-off' } });
+  const openServiceSettings = jest.spyOn(services.location, 'openServiceSettings');
+
+  await pressControl('Turn on location');
+
+  expect(openServiceSettings).toHaveBeenCalled();
 });
 
 it('does not pass a stored position once the permission has lapsed', async () => {
@@ -61,6 +70,15 @@ it("notices that the last trip's plan is for another region", async () => {
   });
 
   expectCheck('Region, not ready. The numbers are for Egypt, but you seem to be in Australia.');
+});
+
+it("does not pass the last trip's plan", async () => {
+  await openChecks({
+    scenarios: { location: 'granted', position: 'australia' },
+    plan: { isActive: true },
+  });
+
+  expectCheck('Action plan, not ready. North reefs day boat is for Egypt.');
 });
 
 it('leads to the list when no saved plan is in use', async () => {

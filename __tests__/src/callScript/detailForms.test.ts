@@ -16,6 +16,11 @@ describe('createDetailForm', () => {
     expect(data.details.lastDive).toMatchObject({ maxDepthM: 28.4, durationS: 2760 });
   });
 
+  it('accepts the digits of an Arabic keypad', () => {
+    const { data } = parseForm('diveProfile', { depth: '٢٨٫٤', minutes: '٤٦' });
+    expect(data.details.lastDive).toMatchObject({ maxDepthM: 28.4, durationS: 2760 });
+  });
+
   it('stores feet as metres', () => {
     const { data } = parseForm('diveProfile', { depth: '100', minutes: '' }, 'feet');
     expect(data.details.lastDive.maxDepthM).toBeCloseTo(30.48);

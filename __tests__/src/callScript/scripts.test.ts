@@ -64,6 +64,11 @@ describe('buildPhoneScript', () => {
     ]);
   });
 
+  it('leaves out a fix that is over a day old', () => {
+    const oldFix = { ...fix, atMs: createTimestamp(25 * 60).epochMs };
+    expect(listPhoneSentences({}, { fix: oldFix }).join(' ')).not.toContain(SPOKEN_FIX);
+  });
+
   it('states the accuracy of an approximate fix', () => {
     const [, positionSentence] = listPhoneSentences({}, { fix: { ...fix, accuracyM: 3000 } });
     expect(positionSentence).toMatch(/to within 3 km\.$/);
