@@ -2,6 +2,9 @@
 export type RejectionReason =
   | 'no_samples'
   | 'no_dates'
+  | 'only_plans'
+  | 'invalid_gas'
+  | 'too_long'
   | 'too_deep'
   | 'truncated'
   | 'malformed'

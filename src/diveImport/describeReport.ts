@@ -11,13 +11,12 @@ const SKIP_DESCRIPTIONS: Record<
   duplicate: {
     singular: 'duplicate',
     plural: 'duplicates',
-    explanation: 'Same start and length as a dive already saved.',
+    explanation: 'Same start and length as a saved dive.',
   },
   overlap: {
     singular: 'probable duplicate',
     plural: 'probable duplicates',
-    explanation:
-      'Overlaps a dive already saved. To use this copy, delete that dive and import again.',
+    explanation: 'Overlaps a saved dive. To use this copy, delete that one and import again.',
   },
   no_profile: {
     singular: 'without a profile',
@@ -57,6 +56,18 @@ export const REJECTION_DESCRIPTIONS: Record<
     advice: 'Export it again with the dive profiles, or add the dive by hand.',
   },
   no_dates: { cause: 'None of its dives has a readable date.', advice: 'Export it again as UDDF.' },
+  only_plans: {
+    cause: 'It has dive plans but no recorded dive.',
+    advice: 'Export the dives that came from the dive computer.',
+  },
+  invalid_gas: {
+    cause: 'It has an impossible gas mix.',
+    advice: SKIP_DESCRIPTIONS.invalid_gas.explanation,
+  },
+  too_long: {
+    cause: `It has a dive longer than ${MAX_DURATION_HOURS} hours.`,
+    advice: EXPORT_AGAIN,
+  },
   too_deep: {
     cause: `It has a dive deeper than ${MAX_DEPTH_M}\u00a0m.`,
     advice: 'That is often a factory test or a sensor fault. Export again without that dive.',
@@ -68,7 +79,7 @@ export const REJECTION_DESCRIPTIONS: Record<
   malformed: { cause: 'It is damaged.', advice: EXPORT_AGAIN },
   unknown_format: {
     cause: 'It is in an unknown format.',
-    advice: 'Export the dives as UDDF, which most logbook apps offer.',
+    advice: 'Export the dives as UDDF. If your logbook app cannot, add them by hand.',
   },
   database: {
     cause: 'It is a database, not an export.',
@@ -101,6 +112,10 @@ export const REJECTION_DESCRIPTIONS: Record<
   },
 };
 
+export function getRejectionTitle(files: RejectedFile[]): string {
+  return files.length === 1 ? 'This file could not be read' : 'These files could not be read';
+}
+
 export interface SkipGroup {
   /** Such as `9 duplicates`. */
   label: string;
@@ -123,7 +138,8 @@ export function summarizeReport(report: ImportReport): string {
     `${report.importedDives.length} imported`,
     ...groupSkippedDives(report).map(({ label }) => label),
   ];
-  if (report.rejectedFiles.length > 0)
+  if (report.rejectedFiles.length > 0) {
     parts.push(formatCount(report.rejectedFiles.length, 'unreadable file'));
+  }
   return parts.join(', ');
 }

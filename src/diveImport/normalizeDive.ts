@@ -36,9 +36,8 @@ export function normalizeDive(rawDive: RawDive): ParsedDive | SkippedDive {
   if (rawDive.isPlanned) return skipDive('planned');
 
   const samples = createSamples(rawDive);
-  if (samples.length < 2) return skipDive('no_profile');
-
   const maxDepthM = samples.reduce((deepestM, sample) => Math.max(deepestM, sample.depthM), 0);
+  if (samples.length < 2 || maxDepthM === 0) return skipDive('no_profile');
   if (maxDepthM > MAX_DEPTH_M) {
     throw new DiveFileError(
       'too_deep',

@@ -1,8 +1,16 @@
 // Parses a dive file of any supported format, one dive at a time.
-import { DiveFileError } from './DiveFileError';
+import { DiveFileError, type RejectionReason } from './DiveFileError';
 import { normalizeDive, type ParsedDive, type SkippedDive, type SkipReason } from './normalizeDive';
 import type { ParseProgress } from './rawDive';
 import { readRawDives } from './readRawDives';
+
+// The first entry that applies is the cause given for a file with no usable dive.
+const REJECTIONS_BY_SKIP_REASON: [SkipReason, RejectionReason][] = [
+  ['unreadable_date', 'no_dates'],
+  ['invalid_gas', 'invalid_gas'],
+  ['too_long', 'too_long'],
+  ['planned', 'only_plans'],
+];
 
 /**
  * Yields the dives in file order. A rejected file throws DiveFileError, which can happen after some
@@ -35,9 +43,6 @@ export function* parseDiveFileInSteps(
 
 function createNoDivesError(skipReasons: Set<SkipReason>): DiveFileError {
   const message = `The file has no usable dive; skipReasons=[${[...skipReasons].join(', ')}]`;
-  if (skipReasons.has('unreadable_date')) return new DiveFileError('no_dates', message);
-  if (skipReasons.has('too_long') || skipReasons.has('invalid_gas')) {
-    return new DiveFileError('malformed', message);
-  }
-  return new DiveFileError('no_samples', message);
+  const rejection = REJECTIONS_BY_SKIP_REASON.find(([skipReason]) => skipReasons.has(skipReason));
+  return new DiveFileError(rejection?.[1] ?? 'no_samples', message);
 }

@@ -143,6 +143,7 @@ describe('closed circuit', () => {
 
 it.each([
   ['no_profile', { depthsM: [createReading(0, 18)] }],
+  ['no_profile', { depthsM: [createReading(0, 0), createReading(120, 0)] }],
   ['planned', { isPlanned: true }],
   ['unreadable_date', { startAt: null }],
   ['too_long', { statedDurationS: 49 * 3600 }],

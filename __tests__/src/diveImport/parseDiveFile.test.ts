@@ -92,6 +92,17 @@ describe('rejection', () => {
     ['no_samples', 'a log without profiles', writeSubsurface({ samples: '' })],
     ['no_samples', 'a log without dives', writeSubsurfaceLog()],
     ['no_dates', 'a log without dates', writeSubsurface({ attributes: '' })],
+    ['only_plans', 'a plan', writeSubsurface({ computer: "model='planned dive'" })],
+    [
+      'invalid_gas',
+      'a mix over 100 %',
+      writeSubsurface({ cylinders: "<cylinder o2='71%' he='40%'/>" }),
+    ],
+    [
+      'too_long',
+      'a dive of 50 hours',
+      writeSubsurface({ attributes: "date='2026-03-14' duration='3000 min'" }),
+    ],
     ['too_deep', 'a depth over 200 m', writeDepths(200.1)],
     ['truncated', 'half a file', writeSubsurface().slice(0, 200)],
     ['malformed', 'mismatched tags', writeSubsurface({ events: '<notes></buddy>' })],

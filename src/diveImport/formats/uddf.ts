@@ -51,9 +51,9 @@ export function parseUddfDive(dive: XmlElement, mixesById: MixesById): RawDive {
   for (const waypoint of findElements(dive, 'samples', 'waypoint')) {
     appendWaypoint(rawDive, waypoint, mixesById);
   }
-  if (rawDive.modeChanges.length === 0 && rawDive.setpointsBar.length > 0) {
-    rawDive.defaultMode = 'closed_circuit';
-  }
+  const apparatus = readText(findChild(dive, 'informationbeforedive'), 'apparatus');
+  const isRebreather = apparatus.toLowerCase() === 'rebreather' || rawDive.setpointsBar.length > 0;
+  if (isRebreather && rawDive.modeChanges.length === 0) rawDive.defaultMode = 'closed_circuit';
   return rawDive;
 }
 

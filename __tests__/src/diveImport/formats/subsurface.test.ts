@@ -50,6 +50,20 @@ it.each([
   expect(parseSubsurface({ cylinders: CYLINDERS, events }).gas[1]).toEqual(expectedGas);
 });
 
+it.each([
+  ['takes the helium from the one cylinder with that oxygen', CYLINDERS, 0.45],
+  ['has no helium if two cylinders have that oxygen', `${CYLINDERS}<cylinder o2='18.0%'/>`, 0],
+])('a gas change that gives only the oxygen %s', (_case, cylinders, expectedHe) => {
+  const events = "<event time='20:00 min' name='gaschange' value='18'/>";
+  expect(parseSubsurface({ cylinders, events }).gas[1]).toEqual({ o2: 0.18, he: expectedHe });
+});
+
+it('prefers the recorded profile to the plan of the same dive', () => {
+  const plan = `<divecomputer model='planned dive'>${SHALLOW_SAMPLES}</divecomputer>`;
+  const xml = writeSubsurface().replace('<divecomputer', `${plan}<divecomputer`);
+  expect(parseFirstDive(xml).maxDepthM).toBe(18.5);
+});
+
 it('skips a planned dive', () => {
   const xml = writeSubsurfaceLog(
     writeSubsurfaceDive({ computer: "model='planned dive'" }),
@@ -60,6 +74,10 @@ it('skips a planned dive', () => {
 
 describe('a rebreather dive', () => {
   const rebreather = { computer: "dctype='CCR'", cylinders: CYLINDERS };
+  const listBailoutTimes = (parts) =>
+    parseSubsurface({ ...rebreather, ...parts })
+      .samples.filter(({ isBailout }) => isBailout)
+      .map(({ tS }) => tS);
 
   it('starts on the diluent', () => {
     expect(parseSubsurface(rebreather).gas).toEqual([{ o2: 0.18, he: 0.45 }]);
@@ -89,10 +107,21 @@ describe('a rebreather dive', () => {
     expect(parseSubsurface({ ...rebreather, events }).samples[0].ppO2Bar).toBe(1.2);
   });
 
+  it('is on bailout while an open-circuit cylinder is in use', () => {
+    const cylinders = `${CYLINDERS}<cylinder o2='50.0%'/>`;
+    const events = `<event time='2:00 min' name='gaschange' cylinder='2'/>
+      <event time='20:00 min' name='gaschange' cylinder='1'/>`;
+    expect(listBailoutTimes({ cylinders, events })).toEqual([120]);
+  });
+
+  it('stays on the loop at a gas change if no cylinder is marked as diluent', () => {
+    const cylinders = "<cylinder/><cylinder o2='50.0%'/>";
+    const events = "<event time='2:00 min' name='gaschange' cylinder='1'/>";
+    expect(listBailoutTimes({ cylinders, events })).toEqual([]);
+  });
+
   it('bails out at a mode change', () => {
     const events = "<event time='20:00 min' name='modechange' divemode='OC'/>";
-    expect(
-      parseSubsurface({ ...rebreather, events }).samples.find(({ isBailout }) => isBailout).tS,
-    ).toBe(1200);
+    expect(listBailoutTimes({ events })).toEqual([1200, 1860]);
   });
 });

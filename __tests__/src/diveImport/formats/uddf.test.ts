@@ -48,6 +48,13 @@ it.each([
   expect(parseUddf({ atStart }).mode).toBe(expectedMode);
 });
 
+it('reads a rebreather apparatus as closed circuit', () => {
+  const header = `<informationbeforedive>
+    <datetime>2026-03-14T09:30:00</datetime><apparatus>rebreather</apparatus>
+  </informationbeforedive>`;
+  expect(parseUddf({ header }).mode).toBe('closed_circuit');
+});
+
 it.each([
   ['a setpoint in pascals', '<setpo2>130000</setpo2>'],
   ['a calculated value in bar', '<calculatedpo2>1.29999995</calculatedpo2>'],
