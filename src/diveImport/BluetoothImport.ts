@@ -71,8 +71,9 @@ export class BluetoothImport {
       try {
         const storedDives = await this.target.listStoredDives();
         if (signal.aborted) return;
-        if (session.manifest.length === 0)
+        if (session.manifest.length === 0) {
           return this.state.setState({ step: 'failed', problem: 'no_dives' });
+        }
 
         const choices = listDiveChoices(session.manifest, storedDives, this.target.isIncident);
         await this.downloadEntries(session, await this.chooseEntries(session, choices), signal);

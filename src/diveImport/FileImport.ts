@@ -1,5 +1,4 @@
 // Runs a file import: pick, parse everything, ask what is unclear, then save.
-import { yieldToEventLoop } from '@/src/async/yieldToEventLoop';
 import type { Dive } from '@/src/dives/dive';
 import type { FilePicker, PickedFile } from '@/src/services/FilePicker';
 import { createStore } from '@/src/state/createStore';
@@ -26,9 +25,12 @@ type FileImportState =
   | { step: 'rejected'; files: RejectedFile[] }
   | { step: 'finished'; report: ImportReport; unsavedDives: Dive[]; failure: SaveFailure | null };
 
+type FileDive = ParsedDive & { fileName: string };
+
 export class FileImport {
   readonly state = createStore<FileImportState>({ step: 'start', lastAttempt: null });
   private abortController = new AbortController();
+  private runningSave = Promise.resolve();
 
   constructor(
     private readonly filePicker: FilePicker,
@@ -42,13 +44,19 @@ export class FileImport {
     if (!files) return this.state.setState({ step: 'start', lastAttempt: 'picker_failed' });
     if (files.length === 0) return;
 
-    const { dives, report } = await this.readFiles(files);
+    const { fileDives, report } = await this.readFiles(files);
     if (this.abortController.signal.aborted) {
       return this.state.setState({ step: 'start', lastAttempt: 'cancelled' });
     }
-    if (dives.length === 0)
+    if (fileDives.length === 0) {
       return this.state.setState({ step: 'rejected', files: report.rejectedFiles });
-    await this.saveDives(this.target.isIncident ? await this.chooseDives(dives) : dives, report);
+    }
+
+    const dives: Dive[] = [];
+    for (const fileDive of fileDives) dives.push(await this.confirmDate(fileDive));
+    const chosenDives = this.target.isIncident ? await this.chooseDives(dives) : dives;
+    this.runningSave = this.saveDives(chosenDives, report);
+    await this.runningSave;
   }
 
   /** Saves the dives that a storage failure left unsaved. */
@@ -56,17 +64,21 @@ export class FileImport {
     const state = this.state.getState();
     if (state.step !== 'finished') return;
     this.abortController = new AbortController();
-    await this.saveDives(state.unsavedDives, state.report);
+    this.runningSave = this.saveDives(state.unsavedDives, state.report);
+    await this.runningSave;
   }
 
-  /** Stops a running import and removes whatever it has saved. */
-  cancel(): void {
+  /** Stops a running import. Resolves once the dives that it had saved are removed. */
+  cancel(): Promise<void> {
     this.abortController.abort();
+    return this.runningSave;
   }
 
-  private async readFiles(files: PickedFile[]): Promise<{ dives: Dive[]; report: ImportReport }> {
+  private async readFiles(
+    files: PickedFile[],
+  ): Promise<{ fileDives: FileDive[]; report: ImportReport }> {
     const { signal } = this.abortController;
-    const parsedDives: (ParsedDive & { fileName: string })[] = [];
+    const fileDives: FileDive[] = [];
     let report = EMPTY_REPORT;
     for (const [fileIndex, file] of files.entries()) {
       if (signal.aborted) break;
@@ -75,10 +87,9 @@ export class FileImport {
           step: 'reading',
           fileName: file.name,
           fraction: (fileIndex + fraction) / files.length,
-          diveCount: parsedDives.length + diveCount,
+          diveCount: fileDives.length + diveCount,
         });
       onProgress(0, 0);
-      await yieldToEventLoop();
       const contents = await readDiveFile(file, {
         signal,
         getMonotonicMs: this.getMonotonicMs,
@@ -86,22 +97,14 @@ export class FileImport {
       });
       report = mergeReports(report, contents.report);
       for (const parsedDive of contents.dives) {
-        parsedDives.push({ ...parsedDive, fileName: file.name });
+        fileDives.push({ ...parsedDive, fileName: file.name });
       }
     }
     files.forEach((file) => file.release());
-
-    const dives: Dive[] = [];
-    for (const { fileName, ...parsedDive } of parsedDives) {
-      dives.push(await this.confirmDate(parsedDive, fileName));
-    }
-    return { dives, report };
+    return { fileDives, report };
   }
 
-  private async confirmDate(
-    { dive, alternativeStartAt }: ParsedDive,
-    fileName: string,
-  ): Promise<Dive> {
+  private async confirmDate({ dive, alternativeStartAt, fileName }: FileDive): Promise<Dive> {
     if (!alternativeStartAt) return dive;
     const dives = [dive, { ...dive, startAt: alternativeStartAt }];
     return new Promise((confirm) =>

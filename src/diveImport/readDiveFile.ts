@@ -42,16 +42,18 @@ async function parseInTimeSlices(
   const dives: ParsedDive[] = [];
   const skippedDives: SkippedDive[] = [];
   let fraction = 0;
-  let sliceStartMs = getMonotonicMs();
+  // The first step decodes the whole file. A pause before and after gives it a turn of its own.
+  await yieldToEventLoop();
+  let sliceEndMs = -Infinity;
   for (const step of parseDiveFileInSteps(bytes, fileName)) {
     if (step.kind === 'dive') dives.push(step);
     else if (step.kind === 'skipped') skippedDives.push(step);
     else fraction = step.fraction;
 
-    if (getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
+    if (getMonotonicMs() >= sliceEndMs) {
       onProgress(fraction, dives.length);
       await yieldToEventLoop();
-      sliceStartMs = getMonotonicMs();
+      sliceEndMs = getMonotonicMs() + TIME_SLICE_MS;
     }
     if (signal.aborted) return { dives: [], report: {} };
   }

@@ -27,8 +27,12 @@ export function* readRawDives(
   assertIsExport(bytes);
 
   const shearwaterLogs = readShearwaterLogs(bytes);
-  if (shearwaterLogs) yield* shearwaterLogs.map(convertLogToRawDive);
-  else yield* readXmlDives(legacyHookDecode(bytes), fileName);
+  if (shearwaterLogs) return yield* shearwaterLogs.map(convertLogToRawDive);
+
+  const text = legacyHookDecode(bytes);
+  // Decoding is the longest step that cannot pause, so the caller can pause before any parsing.
+  yield { kind: 'progress', fraction: 0 };
+  yield* readXmlDives(text, fileName);
 }
 
 function assertIsExport(bytes: Uint8Array): void {

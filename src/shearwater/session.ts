@@ -4,7 +4,7 @@ import { delay } from '@/src/async/delay';
 import { readCompressedLog } from './blockTransfer';
 import { readUint } from './bytes';
 import { IDENTIFIERS, readIdentifier, sendShutdown } from './commands';
-import { DiveComputerError, hasErrorCode } from './DiveComputerError';
+import { assertNotCancelled, DiveComputerError, hasErrorCode } from './DiveComputerError';
 import { type ManifestEntry, readManifest } from './manifest';
 import { RequestChannel } from './RequestChannel';
 import type { ByteTransport } from './transport';
@@ -58,6 +58,7 @@ export async function openSession(
   const close = (): Promise<void> => (closing ??= closeSession(channel, transport));
   signal.addEventListener('abort', close);
   try {
+    assertNotCancelled(signal);
     const identity = await readIdentity(channel);
     const baseAddress = await readBaseAddress(channel);
     return {

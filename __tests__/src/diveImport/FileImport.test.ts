@@ -80,6 +80,16 @@ it.each([
   expect(await listStoredStarts()).toEqual([]);
 });
 
+it('asks for no date after it is cancelled', async () => {
+  const { fileImport, getState } = createImport([
+    ...SAMPLE_FILES['ambiguous-date'](FIXTURE_DATE),
+    LOG_OF_60_DIVES,
+  ]);
+  fileImport.state.subscribe(() => getState().fileName === 'log.uddf' && fileImport.cancel());
+  await fileImport.importFiles();
+  expect(getState()).toEqual({ step: 'start', lastAttempt: 'cancelled' });
+});
+
 describe('when SQLite runs out of pages partway', () => {
   async function importUntilFull() {
     const context = createImport([LOG_OF_60_DIVES]);

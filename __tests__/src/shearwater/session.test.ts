@@ -17,6 +17,7 @@ beforeEach(() => jest.useFakeTimers());
 /** `alterResponse` gets each request in hex, the normal response, and the requests so far. */
 async function connectToSimulator({
   dives = [DIVE],
+  abortController = new AbortController(),
   alterResponse = (_request, response, _requests) => response,
   ...linkOptions
 } = {}) {
@@ -26,7 +27,6 @@ async function connectToSimulator({
     requests.push(toHex(request));
     return alterResponse(toHex(request), firmware(request), requests);
   }, linkOptions);
-  const abortController = new AbortController();
   const session = await settlePromise(openSession(transport, abortController.signal));
   const downloadFirstLog = () => settlePromise(session.downloadLog(session.manifest[0]));
   return { session, requests, transport, abortController, downloadFirstLog };
@@ -181,6 +181,13 @@ describe('the shutdown request', () => {
       alterResponse: replaceResponse(OPEN_MANIFEST, null),
     });
     expect(requests.at(-1)).toBe(SHUTDOWN);
+  });
+
+  it('is the only request if the cancellation precedes the session', async () => {
+    const abortController = new AbortController();
+    abortController.abort();
+    const { requests } = await connectToSimulator({ abortController });
+    expect(requests).toEqual([SHUTDOWN]);
   });
 
   it('is sent once after a cancellation', async () => {
