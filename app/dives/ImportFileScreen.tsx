@@ -1,4 +1,5 @@
 // Imports dives from files, showing one view for each step.
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
@@ -16,7 +17,7 @@ import { useRepeatPressGuard } from '@/src/hooks/useRepeatPressGuard';
 import { useStore } from '@/src/hooks/useStore';
 import { formatCount } from '@/src/text/formatCount';
 
-export function ImportFileScreen({ route }: ScreenProps<'ImportFile'>): ReactElement {
+export function ImportFileScreen({ route, navigation }: ScreenProps<'ImportFile'>): ReactElement {
   const incidentId = route.params?.incidentId;
   const { filePicker, clock } = useServices();
   const { flow: fileImport, target } = useImportFlow(
@@ -29,6 +30,10 @@ export function ImportFileScreen({ route }: ScreenProps<'ImportFile'>): ReactEle
   const heading = createImportHeading('Import a file', incidentId);
   const chooseFiles = (): Promise<void> => fileImport.importFiles();
   const cancelImport = (): void => guardPress(() => fileImport.cancel());
+  // The list of dives reloads on focus, so it must not appear until the rollback has ended.
+  usePreventRemove(state.step === 'saving', ({ data: { action } }) =>
+    guardPress(() => fileImport.cancel().then(() => navigation.dispatch(action))),
+  );
 
   switch (state.step) {
     case 'start':

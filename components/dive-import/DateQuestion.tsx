@@ -2,9 +2,10 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { StateMessage } from '@/components/ui/StateMessage';
 import type { Dive } from '@/src/dives/dive';
 import { formatDiveDate, formatDiveTime } from '@/src/dives/diveFormat';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
@@ -32,26 +33,30 @@ export function DateQuestion({
   return (
     <ScreenLayout
       {...heading}
-      footer={dives.map((dive) => (
-        <ActionButton
-          key={dive.startAt}
-          label={formatDiveDate(dive.startAt, 'EEE d MMMM yyyy')}
-          onPress={() => onConfirm(dive)}
-        />
-      ))}
+      footer={
+        <ButtonRow>
+          {dives.map((dive) => (
+            <ActionButton
+              key={dive.startAt}
+              label={formatDiveDate(dive.startAt, 'd MMM yyyy')}
+              onPress={() => onConfirm(dive)}
+            />
+          ))}
+        </ButtonRow>
+      }
     >
-      <CardContainer>
-        <AppText role="heading" variant="instruction">
-          {QUESTION}
-        </AppText>
-        <AppText color="secondaryText">
-          The file does not say whether the day or the month comes first.
-        </AppText>
-        <DiveOutlineRow
-          dive={dives[0]}
-          title={`${formatDiveTime(dives[0].startAt)} · ${fileName}`}
-        />
-      </CardContainer>
+      <StateMessage
+        icon="calendar-outline"
+        title={QUESTION}
+        message={`The date in ${fileName} can be read two ways.`}
+      >
+        <CardContainer>
+          <DiveOutlineRow
+            dive={dives[0]}
+            title={`Started at ${formatDiveTime(dives[0].startAt)}`}
+          />
+        </CardContainer>
+      </StateMessage>
     </ScreenLayout>
   );
 }

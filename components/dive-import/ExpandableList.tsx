@@ -3,7 +3,7 @@ import { Fragment, type ReactElement, useState } from 'react';
 
 import { TextLink } from '@/components/ui/TextLink';
 
-const INITIAL_COUNT = 4;
+const INITIAL_COUNT = 3;
 const PAGE_SIZE = 50;
 
 interface ExpandableListProps<Item> {

@@ -39,7 +39,7 @@ export function FileInstructions({
       {lastAttempt === 'picker_failed' && (
         <Notice
           isAnnounced
-          title="The phone could not open the file"
+          title="Could not open the file"
           message="If it is in cloud storage, download it first. If the phone is full, free some space."
         />
       )}
@@ -47,12 +47,12 @@ export function FileInstructions({
         <TransferPicture source="file" />
         <DetailRow
           icon={1}
-          title="Export from the logbook app"
-          detail="Choose UDDF if it is offered, and save the file on this phone."
+          title="Export the dives"
+          detail="In the logbook app, choose UDDF if offered. Save the file on this phone."
         />
         <DetailRow
           icon={2}
-          title="Choose one file or several"
+          title="Choose the files"
           detail="Each dive goes under its own date. Duplicates are skipped."
         />
       </CardContainer>

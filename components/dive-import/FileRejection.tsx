@@ -2,14 +2,15 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
+import { AppText } from '@/components/ui/AppText';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { REJECTION_DESCRIPTIONS } from '@/src/diveImport/describeReport';
+import { getRejectionTitle, REJECTION_DESCRIPTIONS } from '@/src/diveImport/describeReport';
 import type { RejectedFile } from '@/src/diveImport/importReport';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 import type { ImportHeading } from './importHeading';
 import { RejectedFileList } from './RejectedFileList';
+import { StatusCard } from './StatusCard';
 import { SupportedFormats } from './SupportedFormats';
 
 interface FileRejectionProps {
@@ -19,16 +20,19 @@ interface FileRejectionProps {
 }
 
 export function FileRejection({ heading, files, onChoose }: FileRejectionProps): ReactElement {
-  const title =
-    files.length === 1 ? 'This file could not be read' : 'These files could not be read';
+  const title = getRejectionTitle(files);
   useAnnouncement(`${title}. ${REJECTION_DESCRIPTIONS[files[0].reason].cause}`);
   return (
     <ScreenLayout
       {...heading}
       footer={<ActionButton label="Choose another file" icon="folder-open" onPress={onChoose} />}
     >
-      <Notice title={title} message="Saved dives are unchanged." />
-      <RejectedFileList files={files} />
+      <StatusCard status={title} tone="warning">
+        <RejectedFileList files={files} />
+        <AppText variant="caption" color="secondaryText">
+          Saved dives are unchanged.
+        </AppText>
+      </StatusCard>
       <SupportedFormats />
     </ScreenLayout>
   );

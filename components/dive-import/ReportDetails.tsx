@@ -1,10 +1,14 @@
-// The lists under an import's summary: what was left out and why, then what came in.
+// The lists under an import's summary: unreadable files, imported dives, and skipped dives.
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { groupSkippedDives, type SkipGroup } from '@/src/diveImport/describeReport';
+import {
+  getRejectionTitle,
+  groupSkippedDives,
+  type SkipGroup,
+} from '@/src/diveImport/describeReport';
 import { sortNewestFirst } from '@/src/diveImport/diveChoices';
 import type { ImportedDive, ImportReport } from '@/src/diveImport/importReport';
 
@@ -21,22 +25,8 @@ export function ReportDetails({ report }: { report: ImportReport }): ReactElemen
     <>
       {rejectedFiles.length > 0 && (
         <>
-          <SectionLabel>
-            {rejectedFiles.length === 1
-              ? 'This file could not be read'
-              : 'These files could not be read'}
-          </SectionLabel>
+          <SectionLabel>{getRejectionTitle(rejectedFiles)}</SectionLabel>
           <RejectedFileList files={rejectedFiles} />
-        </>
-      )}
-      {skipGroups.length > 0 && (
-        <>
-          <SectionLabel>Skipped</SectionLabel>
-          <CardContainer>
-            {skipGroups.map((group) => (
-              <SkipGroupRow key={group.label} group={group} />
-            ))}
-          </CardContainer>
         </>
       )}
       {importedDives.length > 0 && (
@@ -45,25 +35,27 @@ export function ReportDetails({ report }: { report: ImportReport }): ReactElemen
           <ImportedDiveList dives={importedDives} />
         </>
       )}
+      {skipGroups.length > 0 && <SectionLabel>Skipped</SectionLabel>}
+      {skipGroups.map((group) => (
+        <SkipGroupCard key={group.label} {...group} />
+      ))}
     </>
   );
 }
 
-function SkipGroupRow({
-  group: { label, explanation, dives },
-}: {
-  group: SkipGroup;
-}): ReactElement {
+function SkipGroupCard({ label, explanation, dives }: SkipGroup): ReactElement {
   return (
-    <DetailRow icon="remove-circle-outline" tone="neutral" title={label} detail={explanation}>
-      <ExpandableList
-        items={dives}
-        itemsName={`of the ${label}`}
-        renderItem={({ startAt }) => (
-          <AppText variant="caption">{startAt ? describeDiveStart(startAt) : 'No date'}</AppText>
-        )}
-      />
-    </DetailRow>
+    <CardContainer>
+      <DetailRow icon="remove-circle-outline" tone="neutral" title={label} detail={explanation}>
+        <ExpandableList
+          items={dives}
+          itemsName={`of the ${label}`}
+          renderItem={({ startAt }) => (
+            <AppText variant="caption">{startAt ? describeDiveStart(startAt) : 'No date'}</AppText>
+          )}
+        />
+      </DetailRow>
+    </CardContainer>
   );
 }
 

@@ -1,15 +1,13 @@
 // The headline of an import's result, with the reason for any missing dives. It is announced.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { CardContainer } from '@/components/ui/CardContainer';
-import { IconTile } from '@/components/ui/IconTile';
 import { summarizeReport } from '@/src/diveImport/describeReport';
 import type { DownloadOutcome } from '@/src/diveImport/downloadDives';
 import type { ImportReport } from '@/src/diveImport/importReport';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { spacing } from '@/src/ui/tokens';
+
+import { StatusCard } from './StatusCard';
 
 type Failure = NonNullable<DownloadOutcome['failure']>;
 
@@ -48,16 +46,14 @@ export function ReportSummary({ report, failure, missingCount }: ReportSummaryPr
   const hasImportedDives = report.importedDives.length > 0;
   useAnnouncement(failureText ? `${failureText.status}. ${summary}` : summary);
 
-  const tone = failureText ? 'warning' : 'success';
+  const rejectionStatus = report.rejectedFiles.length > 0 ? 'Not every file was read' : null;
+  const warningStatus = failureText?.status ?? rejectionStatus;
   const successStatus = hasImportedDives ? 'Import finished' : 'Nothing new';
   return (
-    <CardContainer>
-      <View style={styles.statusRow}>
-        <IconTile icon={failureText ? 'warning' : 'checkmark-circle'} tone={tone} />
-        <AppText role="heading" variant="heading" color={tone} style={styles.status}>
-          {failureText?.status ?? successStatus}
-        </AppText>
-      </View>
+    <StatusCard
+      status={warningStatus ?? successStatus}
+      tone={warningStatus ? 'warning' : 'success'}
+    >
       <AppText variant="bodyLarge">{keepCountsWithNouns(summary)}</AppText>
       {failureText && (
         <AppText variant="caption" color="secondaryText">
@@ -65,15 +61,10 @@ export function ReportSummary({ report, failure, missingCount }: ReportSummaryPr
           {failureText.advice}
         </AppText>
       )}
-    </CardContainer>
+    </StatusCard>
   );
 }
 
 function keepCountsWithNouns(text: string): string {
   return text.replace(/(\d) /g, '$1\u00a0');
 }
-
-const styles = StyleSheet.create({
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  status: { flex: 1 },
-});

@@ -3,14 +3,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { usePalette } from '@/src/hooks/usePalette';
 import { radius } from '@/src/ui/tokens';
 
 const WIDTH = 326;
 const HEIGHT = 124;
 
-export function TransferPicture({ source }: { source: 'file' | 'computer' }): ReactElement {
+export function TransferPicture({ source }: { source: 'file' | 'computer' }): ReactElement | null {
   const { primary } = usePalette();
+  // On a short screen the picture would push the instructions out of view.
+  if (useIsShortScreen()) return null;
+
   return (
     <View aria-hidden style={[styles.panel, { backgroundColor: primary.tint }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

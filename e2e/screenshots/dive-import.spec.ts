@@ -33,6 +33,12 @@ async function chooseFile(page, option, buttonName = 'Choose files') {
   await pressControl(page, buttonName);
 }
 
+async function listComputerDives(page) {
+  await openImport(page, /^Read a dive computer/);
+  await pressControl(page, 'Find the computer');
+  await pressControl(page, /^Perdix 2/);
+}
+
 test.beforeEach(async ({ page }) => {
   await openPreview(page);
   await openTab(page, 'Dives');
@@ -42,7 +48,7 @@ test('file import', async ({ page }) => {
   await openImport(page, /^Import a file/);
   await captureState(page, 'Works with', 'import-file');
   await chooseFile(page, 'picker-fails');
-  await captureState(page, 'could not open the file', 'import-file-picker-failed');
+  await captureState(page, 'Could not open the file', 'import-file-picker-failed');
   await chooseFile(page, '800-dives');
   await captureState(page, /\d\d+ dives found/, 'import-file-reading');
   await pressControl(page, 'Cancel');
@@ -51,7 +57,7 @@ test('file import', async ({ page }) => {
   await captureState(page, 'could not be read', 'import-file-rejected');
   await chooseFile(page, 'ambiguous-date', 'Choose another file');
   await captureState(page, 'Which day was this dive?', 'import-file-date');
-  await pressControl(page, 'Thu 4 June 2026');
+  await pressControl(page, '4 Jun 2026');
   await pressAfterPause(page, 'Undo import');
   await captureState(page, 'Import undone', 'import-file-undone');
   await pressAfterPause(page, 'Done');
@@ -97,6 +103,14 @@ test('Bluetooth import', async ({ page }) => {
   await pressAfterPause(page, 'Find the computer');
   await pressControl(page, /^Perdix 3/);
   await captureState(page, 'Import 5 dives', 'import-bluetooth-partly-imported');
+  await changeScenario(page, 'dive-computer', 'works');
+  await pressControl(page, 'Back');
+  await listComputerDives(page);
+  await pressControl(page, 'Import 5 dives');
+  await captureState(page, 'Import finished', 'import-bluetooth-result');
+  await pressAfterPause(page, 'Done');
+  await listComputerDives(page);
+  await captureState(page, 'Nothing new', 'import-bluetooth-nothing-new');
 });
 
 test('Bluetooth problems', async ({ page }) => {
@@ -116,4 +130,8 @@ test('Bluetooth problems', async ({ page }) => {
   await pressControl(page, /^Perdix 2/);
   await captureState(page, 'Connecting to Perdix 2', 'import-bluetooth-connecting');
   await captureState(page, 'did not answer', 'import-bluetooth-timeout');
+  await changeScenario(page, 'dive-computer', 'no-dives');
+  await pressControl(page, 'Search again');
+  await pressControl(page, /^Perdix 2/);
+  await captureState(page, 'No dives on this computer', 'import-bluetooth-no-dives');
 });
