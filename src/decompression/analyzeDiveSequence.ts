@@ -1,4 +1,5 @@
 // Analyses dives in time order, carrying tissue loading across each surface interval.
+import { type ChunkedTask, runTaskSync } from '@/src/async/chunkedTask';
 import type { Dive } from '@/src/dives/dive';
 import { trimToSurfacing } from '@/src/dives/surfacing';
 import { convertWallClockToSeconds } from '@/src/dives/wallClock';
@@ -73,17 +74,17 @@ export function createInitialState(): SequenceState {
 export function analyzeDiveSequence(dives: Dive[], gradientFactors: GradientFactors): DiveResult[] {
   let state = createInitialState();
   return dives.map((dive) => {
-    const { result, nextState } = analyzeDive(dive, state, gradientFactors);
+    const { result, nextState } = runTaskSync(analyzeDive(dive, state, gradientFactors));
     state = nextState;
     return result;
   });
 }
 
-export function analyzeDive(
+export function* analyzeDive(
   dive: Dive,
   previousState: SequenceState,
   gradientFactors: GradientFactors,
-): { result: DiveResult; nextState: SequenceState } {
+): ChunkedTask<{ result: DiveResult; nextState: SequenceState }> {
   const startAtS = convertWallClockToSeconds(dive.startAt);
   const isRepetitive = startAtS - previousState.surfacedAtS <= MAX_CARRY_OVER_S;
   const state = isRepetitive ? previousState : createInitialState();
@@ -113,7 +114,7 @@ export function analyzeDive(
     };
   }
 
-  const simulation = simulateProfile(dive, profile, start.tissuesAtStart, gradientFactors);
+  const simulation = yield* simulateProfile(dive, profile, start.tissuesAtStart, gradientFactors);
   const exposure = measureExposure(dive, profile);
   const hasHelium = state.hasHelium || exposure.hasHelium;
   const dcsEstimate = estimateDcs({

@@ -1,4 +1,5 @@
 // Steps through one profile, loading the tissues and evaluating the ceiling at every point.
+import type { ChunkedTask } from '@/src/async/chunkedTask';
 import type { Dive, DiveSample } from '@/src/dives/dive';
 
 import { createCeilingTracker } from './ceilingTracker';
@@ -8,6 +9,7 @@ import { calculateSurfaceGf, calculateToleratedDepthM, type Tissue } from './zhl
 
 // The ceiling often peaks between samples, so longer segments are split into equal steps.
 const MAX_STEP_S = 10;
+const POINTS_PER_CHUNK = 2500;
 
 export interface CeilingPoint {
   tS: number;
@@ -29,12 +31,12 @@ export interface ProfileSimulation {
 }
 
 /** `profile` runs from tS = 0 to surfacing. */
-export function simulateProfile(
+export function* simulateProfile(
   { gas, mode }: Pick<Dive, 'gas' | 'mode'>,
   profile: DiveSample[],
   tissuesAtStart: Tissue[],
   gradientFactors: GradientFactors,
-): ProfileSimulation {
+): ChunkedTask<ProfileSimulation> {
   const pressures = convertToPressures(tissuesAtStart);
   const calculateCeilingM = createCeilingTracker(gradientFactors);
   const ceilingSeries: CeilingPoint[] = [];
@@ -62,6 +64,7 @@ export function simulateProfile(
       const depthM = end.depthM - remainingSteps * stepM;
       loadSegment(pressures, breathingGas, depthM - stepM, depthM, stepS);
       evaluatePoint(end.tS - remainingSteps * stepS, depthM);
+      if (ceilingSeries.length % POINTS_PER_CHUNK === 0) yield;
     }
   }
 

@@ -10,7 +10,8 @@ import {
   DEPTH_UNIT_SYMBOLS,
   type DepthUnit,
 } from './depthUnit';
-import { downsamplePoints, type GasSwitch } from './profilePoints';
+import { downsampleProfile } from './downsampling';
+import type { GasSwitch } from './profilePoints';
 
 const MARGIN = { top: 10, right: 10, bottom: 24, left: 44 };
 const BUCKET_WIDTH = 2;
@@ -60,12 +61,7 @@ export function createProfileGeometry(
     top: MARGIN.top,
     bottom: height - MARGIN.bottom,
   };
-  const points = downsamplePoints(allPoints, Math.ceil(width / BUCKET_WIDTH), [
-    ({ depthM }) => depthM,
-    ({ ceilingM }) => ceilingM,
-    ({ depthM, ceilingM }) => depthM - ceilingM,
-    ({ isBeyondModelLimit }) => Number(isBeyondModelLimit),
-  ]);
+  const points = downsampleProfile(allPoints, Math.ceil(width / BUCKET_WIDTH));
 
   const endS = Math.max(1, points[points.length - 1].tS);
   const timeScale = scaleLinear([0, endS], [plot.left, plot.right]).clamp(true);

@@ -5,6 +5,7 @@ import { formatStopwatch } from '@/src/time/formatDuration';
 
 import { type DepthUnit, formatDepth } from './depthUnit';
 import type { Dive, DiveSample } from './dive';
+import { downsampleDepths, SERIES_BUCKET_COUNT } from './downsampling';
 import { formatGasName } from './gasMix';
 import { MANUAL_PROFILE_CAPTION } from './manualDive';
 import { trimToSurfacing } from './surfacing';
@@ -18,12 +19,8 @@ export interface GasSwitch {
 /** `ceilingSeries` is empty for a dive with no analysis, whose points then have no ceiling. */
 export function listProfilePoints(dive: Dive, ceilingSeries: CeilingPoint[]): CeilingPoint[] {
   if (ceilingSeries.length > 0) return ceilingSeries;
-  return trimToSurfacing(dive.samples).map(({ tS, depthM }) => ({
-    tS,
-    depthM,
-    ceilingM: 0,
-    isBeyondModelLimit: false,
-  }));
+  const samples = downsampleDepths(trimToSurfacing(dive.samples), SERIES_BUCKET_COUNT);
+  return samples.map(({ tS, depthM }) => ({ tS, depthM, ceilingM: 0, isBeyondModelLimit: false }));
 }
 
 /** Names any part of the drawn profile that was not recorded. */
@@ -72,41 +69,6 @@ export function findNearestPoint(points: CeilingPoint[], tS: number): CeilingPoi
     else highIndex = middleIndex;
   }
   return points[tS - points[lowIndex].tS < points[highIndex].tS - tS ? lowIndex : highIndex];
-}
-
-/**
- * Keeps the end points and, in each of `bucketCount` equal periods, the points at which each of
- * `measures` is lowest and highest.
- */
-export function downsamplePoints<Point extends { tS: number }>(
-  points: Point[],
-  bucketCount: number,
-  measures: ((point: Point) => number)[],
-): Point[] {
-  if (points.length <= 2 * bucketCount) return points;
-  const bucketS = points[points.length - 1].tS / bucketCount;
-  const keptIndexes = new Set([0, points.length - 1]);
-
-  for (let startIndex = 0, endIndex = 1; startIndex < points.length; startIndex = endIndex++) {
-    const bucketEndS = (Math.floor(points[startIndex].tS / bucketS) + 1) * bucketS;
-    while (endIndex < points.length && points[endIndex].tS < bucketEndS) endIndex++;
-    const bucket = points.slice(startIndex, endIndex);
-    for (const measure of measures) {
-      for (const index of findExtremeIndexes(bucket.map(measure)))
-        keptIndexes.add(startIndex + index);
-    }
-  }
-  return [...keptIndexes].sort((left, right) => left - right).map((index) => points[index]);
-}
-
-function findExtremeIndexes(values: number[]): number[] {
-  let minIndex = 0;
-  let maxIndex = 0;
-  for (let index = 1; index < values.length; index++) {
-    if (values[index] < values[minIndex]) minIndex = index;
-    if (values[index] > values[maxIndex]) maxIndex = index;
-  }
-  return [minIndex, maxIndex];
 }
 
 function describeCircuitChange(previous: DiveSample, sample: DiveSample): string {

@@ -1,6 +1,6 @@
 // The small outline of a profile that lists show without loading its samples.
 import type { Dive } from './dive';
-import { downsamplePoints } from './profilePoints';
+import { downsampleDepths } from './downsampling';
 import { trimToSurfacing } from './surfacing';
 
 /** The path fills a square of this size, which the view stretches. */
@@ -9,7 +9,7 @@ export const THUMBNAIL_SIZE = 100;
 const BUCKET_COUNT = 16;
 
 export function createThumbnailPath({ samples, maxDepthM }: Dive): string {
-  const points = downsamplePoints(trimToSurfacing(samples), BUCKET_COUNT, [({ depthM }) => depthM]);
+  const points = downsampleDepths(trimToSurfacing(samples), BUCKET_COUNT);
   const endS = Math.max(1, points[points.length - 1].tS);
   const deepestM = Math.max(1, maxDepthM, ...points.map(({ depthM }) => depthM));
   const coordinates = points.map(({ tS, depthM }) =>

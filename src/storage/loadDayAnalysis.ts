@@ -1,11 +1,19 @@
-// Loads a day's dives with their results, from the cache or by running the model. Each dive is read
-// just before it is analysed, so the JavaScript thread is free between dives.
+// Loads a day's dives with their results, from the cache or by running the model in chunks.
+import { runTaskInChunks } from '@/src/async/chunkedTask';
 import {
   analyzeDive,
   createInitialState,
+  type DiveResult,
   type SequenceState,
 } from '@/src/decompression/analyzeDiveSequence';
-import type { AnalyzedDive, DayAnalysis, DiveDay, DiveSummary } from '@/src/dives/diveLog';
+import type {
+  AnalyzedDive,
+  DayAnalysis,
+  DiveDay,
+  DiveSummary,
+  StoredDive,
+} from '@/src/dives/diveLog';
+import { downsampleProfile, SERIES_BUCKET_COUNT } from '@/src/dives/downsampling';
 
 import type { AppDatabase } from './AppDatabase';
 import { selectIncidentDays } from './diveDayRepository';
@@ -24,16 +32,30 @@ const MODEL_VERSION = 1;
 
 export async function loadDayAnalysis(database: AppDatabase, day: DiveDay): Promise<DayAnalysis> {
   const history = await loadDayHistory(database, day);
+  const precedingDive = history.dives.at(-1) ?? null;
+  const dives: StoredDive[] = [];
+  for (const summary of day.dives) dives.push(await loadDive(database, summary));
   const inputKey = createInputKey(
-    [...history.dives, ...day.dives],
+    [...history.dives, ...dives],
     history.hasHelium,
     day.gfLow,
     day.gfHigh,
   );
-  const analyzedDives =
-    (await loadCachedDives(database, day, inputKey)) ??
-    (await analyzeDay(database, day, history, inputKey));
-  return { day, analyzedDives, precedingDive: history.dives.at(-1) ?? null };
+  const cachedDives = await loadCachedDives(database, dives, inputKey);
+  if (cachedDives) return { day, analyzedDives: cachedDives, precedingDive };
+
+  let state = await loadStartState(database, day, history);
+  const analyzedDives: AnalyzedDive[] = [];
+  for (const dive of dives) {
+    const { result, nextState } = await runTaskInChunks(analyzeDive(dive, state, day));
+    const analyzedDive = { dive, result: downsampleResult(result) };
+    await writeCache(database, (connection) =>
+      saveCachedResult(connection, analyzedDive, inputKey),
+    );
+    analyzedDives.push(analyzedDive);
+    state = nextState;
+  }
+  return { day, analyzedDives, precedingDive };
 }
 
 /** The dives attached to an incident, in time order. */
@@ -50,42 +72,30 @@ export async function loadIncidentDives(
   return analyzedDives;
 }
 
-/** Null unless every dive of the day has a cached result. */
+function loadDive(database: AppDatabase, summary: DiveSummary): Promise<StoredDive> {
+  return database.read((connection) => selectDiveWithSamples(connection, summary));
+}
+
+/** Null unless every dive has a cached result. */
 async function loadCachedDives(
   database: AppDatabase,
-  day: DiveDay,
+  dives: StoredDive[],
   inputKey: string,
 ): Promise<AnalyzedDive[] | null> {
   const analyzedDives: AnalyzedDive[] = [];
-  for (const summary of day.dives) {
+  for (const dive of dives) {
     const result = await database.read((connection) =>
-      selectCachedResult(connection, summary.id, inputKey),
+      selectCachedResult(connection, dive.id, inputKey),
     );
     if (!result) return null;
-    const dive = await database.read((connection) => selectDiveWithSamples(connection, summary));
     analyzedDives.push({ dive, result });
   }
   return analyzedDives;
 }
 
-async function analyzeDay(
-  database: AppDatabase,
-  day: DiveDay,
-  history: DayHistory,
-  inputKey: string,
-): Promise<AnalyzedDive[]> {
-  let state = await loadStartState(database, day, history);
-  const analyzedDives: AnalyzedDive[] = [];
-  for (const summary of day.dives) {
-    const dive = await database.read((connection) => selectDiveWithSamples(connection, summary));
-    const { result, nextState } = analyzeDive(dive, state, day);
-    await writeCache(database, (connection) =>
-      saveCachedResult(connection, { dive, result }, inputKey),
-    );
-    analyzedDives.push({ dive, result });
-    state = nextState;
-  }
-  return analyzedDives;
+function downsampleResult(result: DiveResult): DiveResult {
+  if (result.noAnalysisReason) return result;
+  return { ...result, ceilingSeries: downsampleProfile(result.ceilingSeries, SERIES_BUCKET_COUNT) };
 }
 
 /** Cached separately, so that editing a day does not simulate the earlier days again. */
@@ -102,8 +112,8 @@ async function loadStartState(
 
   let state = createInitialState();
   for (const summary of history.dives) {
-    const dive = await database.read((connection) => selectDiveWithSamples(connection, summary));
-    state = analyzeDive(dive, state, day).nextState;
+    const dive = await loadDive(database, summary);
+    state = (await runTaskInChunks(analyzeDive(dive, state, day))).nextState;
   }
   const startState = { ...state, hasHelium: history.hasHelium };
   await writeCache(database, (connection) =>

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { createRecordedDive, createSquareDive } from '@/__tests__/support/diveFixtures';
 import { analyzeDiveSequence } from '@/src/decompression/analyzeDiveSequence';
 import { createCompartmentGeometry } from '@/src/dives/compartmentGeometry';
+import { downsampleDepths } from '@/src/dives/downsampling';
 import { createProfileGeometry } from '@/src/dives/profileGeometry';
-import { downsamplePoints, listGasSwitches, listProfilePoints } from '@/src/dives/profilePoints';
+import { listGasSwitches, listProfilePoints } from '@/src/dives/profilePoints';
 
 const CHART_OPTIONS = { width: 324, height: 200, unit: 'metres' };
 
@@ -19,9 +20,7 @@ describe('downsampling', () => {
         fc.array(fc.nat(2000), { minLength: 50, maxLength: 500, size: 'max' }),
         (depths) => {
           const points = depths.map((depthM, tS) => ({ tS, depthM }));
-          const keptDepths = downsamplePoints(points, 10, [({ depthM }) => depthM]).map(
-            ({ depthM }) => depthM,
-          );
+          const keptDepths = downsampleDepths(points, 10).map(({ depthM }) => depthM);
           expect(keptDepths).toEqual(
             expect.arrayContaining([
               depths[0],

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestDatabaseDriver } from '@/__tests__/support/createTestDatabaseDriver';
-import { createSquareDive, scheduleAfter } from '@/__tests__/support/diveFixtures';
+import {
+  createRecordedDive,
+  createSquareDive,
+  scheduleAfter,
+} from '@/__tests__/support/diveFixtures';
 import { addStorageFaults } from '@/dev/stand-ins/addStorageFaults';
 import { analyzeDiveSequence } from '@/src/decompression/analyzeDiveSequence';
+import { summarizeCeiling } from '@/src/decompression/summarizeCeiling';
 import { AppDatabase } from '@/src/storage/AppDatabase';
 import { selectDayOfDive, updateDay } from '@/src/storage/diveDayRepository';
 import { deleteDives, insertDives, saveDive } from '@/src/storage/diveRepository';
@@ -139,4 +144,27 @@ it('analyses a day when storage is too full to cache it', async () => {
   const [diveId] = await storeDives(nightDive);
   driver.scenarios[0].setState('full');
   expect(await loadResult(diveId)).toEqual(calculateResult([nightDive]));
+});
+
+describe('a dive of 10,000 samples', () => {
+  const longDive = createRecordedDive(
+    Array.from({ length: 10_000 }, (_, tS) => [tS, 20 * Math.sin((Math.PI * tS) / 10_000)]),
+  );
+
+  it('lets a timer run while it is analysed', async () => {
+    const [diveId] = await storeDives(longDive);
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout, 0);
+    await loadResult(diveId);
+    expect(onTimeout).toHaveBeenCalled();
+  });
+
+  it('keeps its ceiling summary in a shorter series', async () => {
+    const [diveId] = await storeDives(longDive);
+    const { ceilingSeries } = await loadResult(diveId);
+    expect(ceilingSeries.length).toBeLessThan(5000);
+    expect(summarizeCeiling(ceilingSeries)).toEqual(
+      summarizeCeiling(calculateResult([longDive]).ceilingSeries),
+    );
+  });
 });
