@@ -16,6 +16,7 @@ import { useServices } from '@/src/context/ServicesContext';
 import { isRecentDive } from '@/src/dives/casualtyDives';
 import { formatDiveSource } from '@/src/dives/diveFormat';
 import type { DiveSummary } from '@/src/dives/diveLog';
+import { groupByMonth } from '@/src/dives/logMonths';
 import { convertTimestampToWallClock } from '@/src/dives/wallClock';
 import { useDiveLog } from '@/src/hooks/useDiveLog';
 import { copyDives } from '@/src/storage/diveRepository';
@@ -40,9 +41,10 @@ export function AttachLogDivesScreen({
   const isSelected = (dive: DiveSummary): boolean =>
     choicesById[dive.id] ?? isRecentDive(dive, openedAt);
   const selectedDives = dives.filter(isSelected);
+  const olderDives = dives.filter((dive) => !isRecentDive(dive, openedAt));
   const sections = [
     { title: 'Last 48 hours', data: dives.filter((dive) => isRecentDive(dive, openedAt)) },
-    { title: 'Other dives', data: dives.filter((dive) => !isRecentDive(dive, openedAt)) },
+    ...groupByMonth(olderDives, ({ startAt }) => startAt),
   ].filter(({ data }) => data.length > 0);
 
   function attachDives(): Promise<void> {

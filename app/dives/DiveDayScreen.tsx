@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenLayout, screenListProps } from '@/components/ui/ScreenLayout';
 import { useStorage } from '@/src/context/StorageContext';
 import { formatGradientFactors } from '@/src/decompression/gradientFactors';
+import { findMaxDepthM } from '@/src/dives/dive';
 import { formatDiveDate } from '@/src/dives/diveFormat';
 import { useLoadOnFocus } from '@/src/hooks/useLoadOnFocus';
 import { deleteDay, selectDay } from '@/src/storage/diveDayRepository';
@@ -35,7 +36,7 @@ export function DiveDayScreen({ route }: ScreenProps<'DiveDay'>): ReactElement {
   if (load.status !== 'ready' || !load.data)
     return <PendingDivesScreen title="Dive day" load={load} />;
 
-  const { day, analyzedDives } = load.data;
+  const { day, analyzedDives, precedingDive } = load.data;
   const sheets = {
     add: <AddDiveSheet date={day.date} onClose={() => setOpenSheet(null)} />,
     delete: (
@@ -71,10 +72,11 @@ export function DiveDayScreen({ route }: ScreenProps<'DiveDay'>): ReactElement {
         maxToRenderPerBatch={4}
         renderItem={({ item, index }) => (
           <>
-            {index > 0 && (
-              <SurfaceIntervalRow previousDive={day.dives[index - 1]} nextDive={item.dive} />
-            )}
-            <DiveCard {...item} diveNumber={index + 1} />
+            <SurfaceIntervalRow
+              previousDive={day.dives[index - 1] ?? precedingDive}
+              nextDive={item.dive}
+            />
+            <DiveCard {...item} diveNumber={index + 1} dayMaxDepthM={findMaxDepthM(day.dives)} />
           </>
         )}
         ListHeaderComponent={<CarryOverNotice analysis={load.data} />}

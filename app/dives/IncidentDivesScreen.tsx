@@ -69,6 +69,7 @@ export function IncidentDivesScreen({
         key={lastDiveKey}
         dive={lastDive}
         details={details}
+        onAddDive={() => setOpenSheet('add')}
         onClose={() => {
           setDismissedDiveKey(lastDiveKey);
           setOpenSheet(null);
@@ -104,7 +105,7 @@ export function IncidentDivesScreen({
         data={dives}
         renderItem={({ item: dive, index }) => (
           <>
-            {index > 0 && <SurfaceIntervalRow previousDive={dives[index - 1]} nextDive={dive} />}
+            <SurfaceIntervalRow previousDive={dives[index - 1]} nextDive={dive} />
             <DiveRow
               dive={dive}
               footnote={formatDiveSource(dive)}

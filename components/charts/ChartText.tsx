@@ -8,7 +8,8 @@ import { fontFamily, typography } from '@/src/ui/tokens';
 /** From the vertical centre of a label to its baseline. */
 export const BASELINE_OFFSET = 4;
 
-export function ChartText(textProps: TextProps): ReactElement {
+/** It has one weight: react-native-svg on iOS ignores the weight in a name such as `Inter-Bold`. */
+export function ChartText(textProps: Omit<TextProps, 'fontFamily'>): ReactElement {
   const { secondaryText } = usePalette();
   return (
     <Text

@@ -9,7 +9,6 @@ import {
   describeCompartment,
 } from '@/src/dives/compartmentGeometry';
 import { usePalette } from '@/src/hooks/usePalette';
-import { fontFamily } from '@/src/ui/tokens';
 
 import { BASELINE_OFFSET, ChartText } from './ChartText';
 import { ScrubArea } from './ScrubArea';
@@ -160,12 +159,7 @@ function ReferenceLines({ geometry, gfHigh, plotWidth }: ReferenceLinesProps): R
       {lines.map(({ label, color, y, labelY }) => (
         <G key={label}>
           <Line x1={0} x2={plotWidth} y1={y} y2={y} stroke={color} strokeDasharray="4 3" />
-          <ChartText
-            x={plotWidth + 5}
-            y={labelY + BASELINE_OFFSET}
-            fill={color}
-            fontFamily={fontFamily.semiBold}
-          >
+          <ChartText x={plotWidth + 5} y={labelY + BASELINE_OFFSET} fill={color}>
             {label}
           </ChartText>
         </G>

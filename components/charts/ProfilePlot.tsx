@@ -6,7 +6,6 @@ import { positionGasMarkers, type ProfileGeometry } from '@/src/dives/profileGeo
 import { listProfileLayers } from '@/src/dives/profileLayers';
 import type { GasSwitch } from '@/src/dives/profilePoints';
 import { usePalette } from '@/src/hooks/usePalette';
-import { fontFamily } from '@/src/ui/tokens';
 
 import { BASELINE_OFFSET, ChartText } from './ChartText';
 
@@ -38,24 +37,14 @@ export const ProfilePlot = memo(function ProfilePlot({
         </ChartText>
       ))}
       {ceilingLabel && (
-        <ChartText
-          {...ceilingLabel}
-          textAnchor="middle"
-          fill={palette.warning.text}
-          fontFamily={fontFamily.bold}
-        >
+        <ChartText {...ceilingLabel} textAnchor="middle" fill={palette.warning.text}>
           Ceiling
         </ChartText>
       )}
       {positionGasMarkers(gasSwitches, geometry).map(({ number, x, y }) => (
         <G key={number} transform={`translate(${x}, ${y})`}>
           <Circle r={9} fill={palette.hotline.fill} stroke={palette.surface} strokeWidth={1.5} />
-          <ChartText
-            y={BASELINE_OFFSET}
-            textAnchor="middle"
-            fill={palette.onFill}
-            fontFamily={fontFamily.bold}
-          >
+          <ChartText y={BASELINE_OFFSET} textAnchor="middle" fill={palette.onFill}>
             {number}
           </ChartText>
         </G>

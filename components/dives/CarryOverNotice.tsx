@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { formatDiveDate, formatSurfaceInterval } from '@/src/dives/diveFormat';
+import { formatDiveDate } from '@/src/dives/diveFormat';
 import type { DayAnalysis } from '@/src/dives/diveLog';
 
 export function CarryOverNotice({ analysis }: { analysis: DayAnalysis }): ReactElement | null {
@@ -18,12 +18,5 @@ export function CarryOverNotice({ analysis }: { analysis: DayAnalysis }): ReactE
   }
   if (!precedingDive) return null;
   const date = formatDiveDate(precedingDive.startAt, 'EEE d MMM');
-  const interval = formatSurfaceInterval(precedingDive, day.dives[0]);
-  return (
-    <Notice
-      tone="primary"
-      icon="time-outline"
-      message={`Includes gas left from ${date}, ${interval} before this day’s first dive.`}
-    />
-  );
+  return <Notice tone="primary" icon="time-outline" message={`Includes gas left from ${date}.`} />;
 }

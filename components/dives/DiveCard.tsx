@@ -22,13 +22,14 @@ import { spacing, type Tone } from '@/src/ui/tokens';
 
 import { CEILING_TONES } from './ceilingTones';
 
+interface DiveCardProps extends AnalyzedDive {
+  diveNumber: number;
+  dayMaxDepthM: number;
+}
+
 const PLOT_HEIGHT = 116;
 
-export function DiveCard({
-  dive,
-  result,
-  diveNumber,
-}: AnalyzedDive & { diveNumber: number }): ReactElement {
+export function DiveCard({ dive, result, diveNumber, dayMaxDepthM }: DiveCardProps): ReactElement {
   const navigation = useNavigation();
   const { card } = useCardStyles();
   const unit = useDepthUnit();
@@ -39,8 +40,9 @@ export function DiveCard({
         width,
         height: PLOT_HEIGHT,
         unit,
+        minAxisDepthM: dayMaxDepthM,
       }),
-    [dive, result, width, unit],
+    [dive, result, width, unit, dayMaxDepthM],
   );
   const badges = useMemo(() => listBadges({ dive, result }), [dive, result]);
   const times = `${formatDiveTime(dive.startAt)} to ${formatDiveTime(dive.surfacedAt)}`;

@@ -18,7 +18,6 @@ import {
 } from '@/src/dives/diveForm';
 import { formatDiveDateTime, formatDiveDuration } from '@/src/dives/diveFormat';
 import type { StoredDive } from '@/src/dives/diveLog';
-import { MANUAL_PROFILE_CAPTION } from '@/src/dives/manualDive';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
 import { type DiveConflict, saveDive } from '@/src/storage/diveRepository';
 
@@ -125,7 +124,7 @@ export function DiveForm({
           tone="neutral"
           message={
             editableParts.profile
-              ? MANUAL_PROFILE_CAPTION
+              ? 'The dive is drawn as a worst-case shape, at its maximum depth throughout. That overstates most real dives.'
               : 'The recorded depths stay as the dive computer logged them.'
           }
         />

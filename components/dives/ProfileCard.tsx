@@ -41,7 +41,7 @@ export function ProfileCard({ dive, result, gradientFactors }: ProfileCardProps)
   const assumption = describeAssumedProfile(dive, unit);
   const finding = result.noAnalysisReason
     ? { title: 'Profile only', message: NO_ANALYSIS_DESCRIPTIONS[result.noAnalysisReason] }
-    : describeCeiling(ceiling, gradientFactors, unit);
+    : describeCeiling(ceiling, dive, gradientFactors, unit);
 
   return (
     <CardContainer>

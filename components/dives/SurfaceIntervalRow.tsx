@@ -9,14 +9,16 @@ import type { DiveSummary } from '@/src/dives/diveLog';
 import { spacing } from '@/src/ui/tokens';
 
 interface SurfaceIntervalRowProps {
-  previousDive: DiveSummary;
+  /** Absent before the first dive of a sequence. */
+  previousDive?: DiveSummary | null;
   nextDive: DiveSummary;
 }
 
 export function SurfaceIntervalRow({
   previousDive,
   nextDive,
-}: SurfaceIntervalRowProps): ReactElement {
+}: SurfaceIntervalRowProps): ReactElement | null {
+  if (!previousDive) return null;
   return (
     <View style={styles.row}>
       <Icon name="boat-outline" size="small" color="secondaryText" />

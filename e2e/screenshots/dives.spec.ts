@@ -9,7 +9,7 @@ import {
   pressControl,
 } from '../support/preview';
 
-const SAMPLE_DIVES = { 'sample-dives': 'added-at-launch' };
+const SAMPLE_DIVES = { 'sample-dives': '10-at-launch' };
 
 test.beforeEach(({ page }) => page.clock.setSystemTime('2027-01-09T14:32:00+02:00'));
 
@@ -95,6 +95,27 @@ test('recorded dives', async ({ page }) => {
   await captureScreen(page, 'dives-loading-incomplete');
 });
 
+test('a long log', async ({ page }) => {
+  await openPreview(page, { 'sample-dives': '800-at-launch' });
+  await openTab(page, 'Dives');
+  await page.getByText('800 dives').waitFor();
+  await captureScreen(page, 'dives-long-log');
+  await pressControl(page, 'Go to a month');
+  await captureScreen(page, 'dives-months');
+  await pressControl(page.getByRole('radiogroup', { name: '2025' }), 'Jan', 'radio');
+  await pressControl(page, /^Thu 23 Jan 2025/);
+  await pressControl(page, /^Gradient factors/);
+  await enterText(page, 'GF low', '50');
+  await enterText(page, 'GF high', '70');
+  await enterText(page, 'Note', 'Rosalie Moller, stern and engine room, with Sam and Noor');
+  await pressControl(page, 'Make these my usual factors', 'switch');
+  await captureScreen(page, 'dives-day-editor');
+  await pressControl(page, 'Save day');
+  await page.getByText('Low 50, high 70').waitFor();
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'dives-month');
+});
+
 test('manual entry and failures', async ({ page }) => {
   await openPreview(page);
   await openTab(page, 'Dives');
@@ -142,7 +163,7 @@ test('the casualty’s dives', async ({ page }) => {
   await page.getByText('Choose from this phone').waitFor();
   await captureScreen(page, 'dives-incident-empty');
   await pressControl(page, /^Choose from this phone/);
-  await page.getByText('Other dives').waitFor();
+  await page.getByText('Last 48 hours', { exact: true }).waitFor();
   await captureScreen(page, 'dives-incident-choose');
   await pressControl(page, /^Attach \d dives$/);
   await page.getByText('When did they surface?').waitFor();

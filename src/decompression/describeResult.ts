@@ -1,6 +1,7 @@
 // Puts a dive's analysis into the words shown on screen.
 import dcsModel from '@/assets/data/dcs-model.json';
 import { type DepthUnit, formatDepth, roundDepth } from '@/src/dives/depthUnit';
+import type { Dive } from '@/src/dives/dive';
 
 import type { NoAnalysisReason } from './analyzeDiveSequence';
 import type { OutOfRangeReason } from './dcsModel';
@@ -71,17 +72,23 @@ export const CEILING_TITLES: Record<CeilingStatus, string> = {
 
 export function describeCeiling(
   { status, deepestCeilingM, maxExcessM }: CeilingSummary,
+  { source }: Pick<Dive, 'source'>,
   gradientFactors: GradientFactors,
   unit: DepthUnit,
 ): { title: string; message: string } {
   const setting = formatGradientFactors(gradientFactors);
   const excess =
     roundDepth(maxExcessM, unit) > 0 ? `up to ${formatDepth(maxExcessM, unit)}` : 'just';
+  // A generated profile is no evidence that the diver missed a stop.
+  const [subject, caveat] =
+    source === 'manual'
+      ? ['This worst-case shape', 'The real dive may not have.']
+      : ['The profile', 'A dive computer may show a different ceiling.'];
   const messages: Record<CeilingStatus, string> = {
     no_ceiling: `At ${setting} the model required no decompression stop.`,
     below_ceiling: `At ${setting} the ceiling, the shallowest depth allowed, reached ${formatDepth(deepestCeilingM, unit)}.`,
-    above_ceiling: `The profile went ${excess} above the ceiling at ${setting}, but stayed within the model’s limit (GF 100). A dive computer may show a different ceiling.`,
-    beyond_model_limit: `The profile went shallower than the model allows even at GF 100, and ${excess} above the ceiling at ${setting}.`,
+    above_ceiling: `${subject} stayed within the model’s limit (GF 100), but went ${excess} above the ceiling at ${setting}. ${caveat}`,
+    beyond_model_limit: `${subject} went shallower than the model allows even at GF 100, and ${excess} above the ceiling at ${setting}. ${caveat}`,
   };
   return { title: CEILING_TITLES[status], message: messages[status] };
 }

@@ -20,17 +20,14 @@ export function isRecentDive(
   return Math.abs(differenceS) <= MAX_CARRY_OVER_S;
 }
 
-/** `surfacedAtMs` is the time that the user confirmed, or undefined if they do not know it. */
-export function createLastDiveDetails(
-  dive: DiveSummary,
-  surfacedAtMs: number | undefined,
-): LastDive {
+/** `statedDetails` supply the surfacing time, and the gas when the log does not have it. */
+export function createLastDiveDetails(dive: DiveSummary, statedDetails: LastDive): LastDive {
   const isGasKnown = dive.mode !== 'gauge' && dive.mode !== 'freedive';
   return {
     maxDepthM: dive.maxDepthM,
     durationS: dive.durationS,
-    gasName: isGasKnown ? formatDiveGases(dive) : undefined,
-    surfacedAtMs,
+    gasName: isGasKnown ? formatDiveGases(dive) : statedDetails.gasName,
+    surfacedAtMs: statedDetails.surfacedAtMs,
     attachedDive: { id: dive.id, revision: dive.revision },
   };
 }
@@ -42,11 +39,8 @@ export function isConfirmedLastDive(
   return lastDive?.attachedDive?.id === id && lastDive.attachedDive.revision === revision;
 }
 
-/** A time that the user confirmed for `dive`, or entered in the script before attaching any dive. */
-export function findStatedSurfacingMs(
-  dive: DiveSummary,
-  lastDive: LastDive | undefined,
-): number | undefined {
-  const concernsOtherDive = lastDive?.attachedDive && !isConfirmedLastDive(dive, lastDive);
-  return concernsOtherDive ? undefined : lastDive?.surfacedAtMs;
+/** What the user confirmed for `dive`, or entered in the script before attaching any dive. */
+export function findStatedDetails(dive: DiveSummary, lastDive: LastDive = {}): LastDive {
+  const concernsOtherDive = lastDive.attachedDive && !isConfirmedLastDive(dive, lastDive);
+  return concernsOtherDive ? {} : lastDive;
 }

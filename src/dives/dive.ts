@@ -43,3 +43,8 @@ export interface Dive {
 
 /** The fields that decide whether two dives are duplicates or overlap. */
 export type DiveTimeSpan = Pick<Dive, 'startAt' | 'durationS'>;
+
+/** 0 for no dives. */
+export function findMaxDepthM(dives: Pick<Dive, 'maxDepthM'>[]): number {
+  return Math.max(0, ...dives.map(({ maxDepthM }) => maxDepthM));
+}

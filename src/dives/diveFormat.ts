@@ -5,7 +5,7 @@ import { formatCount } from '@/src/text/formatCount';
 import { formatDuration } from '@/src/time/formatDuration';
 
 import { type DepthUnit, formatDepth, formatSpokenDepth } from './depthUnit';
-import type { Dive } from './dive';
+import { type Dive, findMaxDepthM } from './dive';
 import type { DiveSummary } from './diveLog';
 import { formatDiveGases } from './gasMix';
 import { calculateSurfaceIntervalS } from './surfacing';
@@ -61,8 +61,7 @@ export function describeProfile(dive: Omit<Dive, 'samples'>, unit: DepthUnit): s
 /** `3 dives · max 31.2 m`. */
 export function formatDaySummary(dives: Pick<Dive, 'maxDepthM'>[], unit: DepthUnit): string {
   if (dives.length === 0) return 'Note only';
-  const maxDepthM = Math.max(...dives.map((dive) => dive.maxDepthM));
-  return `${formatCount(dives.length, 'dive')} · max ${formatDepth(maxDepthM, unit)}`;
+  return `${formatCount(dives.length, 'dive')} · max ${formatDepth(findMaxDepthM(dives), unit)}`;
 }
 
 /** `Dive 1 of 2` or `Dive 2 · after 1 h 05 min`. */

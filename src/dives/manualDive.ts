@@ -4,9 +4,6 @@ import { ASCENT_RATE_M_PER_S } from './surfacing';
 
 const DESCENT_RATE_M_PER_S = 18 / 60;
 
-export const MANUAL_PROFILE_CAPTION =
-  'Worst-case shape, not a recording: maximum depth throughout, then a steady ascent with no stop. It overstates most real dives.';
-
 interface ManualDiveEntry {
   startAt: string;
   maxDepthM: number;

@@ -15,6 +15,7 @@ import type { GasSwitch } from './profilePoints';
 
 const MARGIN = { top: 10, right: 10, bottom: 24, left: 44 };
 const BUCKET_WIDTH = 2;
+const MIN_AXIS_DEPTH_M = 3;
 const DEPTH_TICK_SPACING = 40;
 const MIN_TIME_TICK_SPACING = 56;
 const TIME_LABEL_HALF_WIDTH = 20;
@@ -51,9 +52,17 @@ export interface ProfileGeometry {
   ceilingLabel: { x: number; y: number } | null;
 }
 
+interface ProfileOptions {
+  width: number;
+  height: number;
+  unit: DepthUnit;
+  /** Extends the depth axis, so that charts shown together have one scale. */
+  minAxisDepthM?: number;
+}
+
 export function createProfileGeometry(
   allPoints: CeilingPoint[],
-  { width, height, unit }: { width: number; height: number; unit: DepthUnit },
+  { width, height, unit, minAxisDepthM = 0 }: ProfileOptions,
 ): ProfileGeometry {
   const plot = {
     left: MARGIN.left,
@@ -65,7 +74,11 @@ export function createProfileGeometry(
 
   const endS = Math.max(1, points[points.length - 1].tS);
   const timeScale = scaleLinear([0, endS], [plot.left, plot.right]).clamp(true);
-  const deepestM = Math.max(3, ...points.flatMap(({ depthM, ceilingM }) => [depthM, ceilingM]));
+  const deepestM = Math.max(
+    MIN_AXIS_DEPTH_M,
+    minAxisDepthM,
+    ...points.flatMap(({ depthM, ceilingM }) => [depthM, ceilingM]),
+  );
   const unitScale = scaleLinear(
     [0, convertFromMetres(deepestM, unit)],
     [plot.top, plot.bottom],

@@ -7,8 +7,10 @@ import { type DepthUnit, formatDepth } from './depthUnit';
 import type { Dive, DiveSample } from './dive';
 import { downsampleDepths, SERIES_BUCKET_COUNT } from './downsampling';
 import { formatGasName } from './gasMix';
-import { MANUAL_PROFILE_CAPTION } from './manualDive';
 import { trimToSurfacing } from './surfacing';
+
+const MANUAL_PROFILE_CAPTION =
+  'Worst-case shape, not a recording: maximum depth throughout, then a steady ascent with no stop. It overstates most real dives.';
 
 export interface GasSwitch {
   tS: number;

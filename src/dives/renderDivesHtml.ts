@@ -14,6 +14,7 @@ import { summarizeCeiling } from '@/src/decompression/summarizeCeiling';
 import { lightPalette } from '@/src/ui/tokens';
 
 import { type DepthUnit, formatDepth } from './depthUnit';
+import { findMaxDepthM } from './dive';
 import {
   formatDiveDate,
   formatDiveDuration,
@@ -45,12 +46,16 @@ const TEMPLATE = `
     {{/dives}}
   </tbody>
 </table>
-<p><small>Times are as logged or entered; a dive computer’s clock can be wrong. The dashed line is the
-Bühlmann ZH-L16C ceiling at {{gradientFactors}}, from these dives only, and can differ from what the diver’s
-computer showed. A thick amber line is above that ceiling; a thicker red line is beyond the model’s limit.</small></p>
+<p><small><strong>These times are as logged or entered, and a dive computer’s clock can be wrong.</strong>
+The surfacing time on page 1 is the one given at the scene.</small></p>
+<p><small>The charts share one depth scale. The dashed line is the Bühlmann ZH-L16C decompression ceiling with
+gradient factors ({{gradientFactors}}), from these dives only. A thick amber line is above that ceiling; a thicker
+red line is beyond the model’s limit.{{#hasManualDive}} A hand-entered dive can also overstate the ceiling of the
+dives after it.{{/hasManualDive}}</small></p>
 {{#dives}}
 <figure style="margin: 10pt 0 0; break-inside: avoid">
   <strong>Dive {{number}} · {{start}} · {{source}}</strong>
+  <span style="float: right">{{maxDepth}} · {{duration}} · {{gases}}</span>
   {{#chart}}
   <svg viewBox="0 0 {{width}} {{height}}" width="100%" font-size="11" fill="{{palette.secondaryText}}" stroke-linecap="round" stroke-linejoin="round">
     {{#layers}}
@@ -71,6 +76,7 @@ computer showed. A thick amber line is above that ceiling; a thicker red line is
 /** Returns an empty string when there are no dives. */
 export function renderDivesHtml(analyzedDives: AnalyzedDive[], unit: DepthUnit): string {
   if (analyzedDives.length === 0) return '';
+  const minAxisDepthM = findMaxDepthM(analyzedDives.map(({ dive }) => dive));
   const dives = analyzedDives.map(({ dive, result }, index) => ({
     number: index + 1,
     start: `${formatDiveDate(dive.startAt, 'd MMM yyyy')}, ${formatDiveTime(dive.startAt)}`,
@@ -80,19 +86,24 @@ export function renderDivesHtml(analyzedDives: AnalyzedDive[], unit: DepthUnit):
     gases: formatDiveGases(dive),
     interval: index === 0 ? '–' : formatSurfaceInterval(analyzedDives[index - 1].dive, dive),
     source: formatDiveSource(dive),
-    chart: createChartView({ dive, result }, unit),
+    chart: createChartView({ dive, result }, unit, minAxisDepthM),
     caption: createCaption({ dive, result }, unit),
   }));
   return Mustache.render(TEMPLATE, {
     dives,
+    hasManualDive: analyzedDives.some(({ dive }) => dive.source === 'manual'),
     palette: lightPalette,
     gradientFactors: formatGradientFactors(DEFAULT_GRADIENT_FACTORS),
   });
 }
 
-function createChartView({ dive, result }: AnalyzedDive, unit: DepthUnit): object {
+function createChartView(
+  { dive, result }: AnalyzedDive,
+  unit: DepthUnit,
+  minAxisDepthM: number,
+): object {
   const points = listProfilePoints(dive, result.ceilingSeries);
-  const geometry = createProfileGeometry(points, { ...CHART_SIZE, unit });
+  const geometry = createProfileGeometry(points, { ...CHART_SIZE, unit, minAxisDepthM });
   const gasMarkers = positionGasMarkers(listGasSwitches(dive), geometry);
   return { ...geometry, layers: listProfileLayers(geometry, lightPalette), gasMarkers };
 }
@@ -107,7 +118,7 @@ function createCaption({ dive, result }: AnalyzedDive, unit: DepthUnit): string 
     sentences.push('No ceiling is drawn.', NO_ANALYSIS_DESCRIPTIONS[result.noAnalysisReason]);
   } else {
     const summary = summarizeCeiling(result.ceilingSeries);
-    const { title, message } = describeCeiling(summary, DEFAULT_GRADIENT_FACTORS, unit);
+    const { title, message } = describeCeiling(summary, dive, DEFAULT_GRADIENT_FACTORS, unit);
     sentences.push(summary.status === 'below_ceiling' ? `${title}. ${message}` : message);
     if (result.isLoadingIncomplete) sentences.push(INCOMPLETE_LOADING_DESCRIPTION);
   }

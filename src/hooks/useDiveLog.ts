@@ -8,13 +8,16 @@ import { useLoadOnFocus } from './useLoadOnFocus';
 
 export function useDiveLog(): ReturnType<typeof useLoadOnFocus<LogPage>> & {
   loadMore: () => void;
+  /** Null selects the whole log. */
+  selectMonth: (month: string | null) => void;
 } {
   const { database } = useStorage();
   const [dayLimit, setDayLimit] = useState(FIRST_PAGE_DAY_COUNT);
+  const [month, setMonth] = useState<string | null>(null);
   const load = useLoadOnFocus(
     useCallback(
-      () => database.read((connection) => selectLogPage(connection, dayLimit)),
-      [database, dayLimit],
+      () => database.read((connection) => selectLogPage(connection, dayLimit, month)),
+      [database, dayLimit, month],
     ),
   );
 
@@ -23,5 +26,5 @@ export function useDiveLog(): ReturnType<typeof useLoadOnFocus<LogPage>> & {
     if (load.status === 'ready' && load.data.days.length === dayLimit) setDayLimit(dayLimit * 2);
   }
 
-  return { ...load, loadMore };
+  return { ...load, loadMore, selectMonth: setMonth };
 }

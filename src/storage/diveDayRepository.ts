@@ -1,6 +1,9 @@
 // SQL for dive days. Reading a day loads the summaries of its dives and none of their samples.
+import { DEFAULT_GRADIENT_FACTORS } from '@/src/decompression/gradientFactors';
 import type { DiveDay, DiveDaySettings, DiveSummary } from '@/src/dives/diveLog';
 import type { SqlConnection, SqlValue } from '@/src/services/DatabaseDriver';
+
+import { selectUsualGradientFactors } from './gradientFactorRepository';
 
 type DayRow = Omit<DiveDay, 'startsFresh' | 'dives'> & { startsFresh: number };
 type DiveRow = Omit<DiveSummary, 'gas'> & { gas: string };
@@ -11,18 +14,35 @@ export interface LogPage {
   /** Newest first. */
   days: DiveDay[];
   totalDiveCount: number;
+  /** Every month in the log, such as `2026-06`, newest first. */
+  months: string[];
+  /** The month that `days` are limited to. */
+  selectedMonth: string | null;
 }
 
-/** The latest days of the phone owner's log. */
-export async function selectLogPage(connection: SqlConnection, dayLimit: number): Promise<LogPage> {
-  const [totals] = await connection.execute<Omit<LogPage, 'days'>>(
-    `SELECT count(*) AS totalDiveCount
-     FROM dive_days JOIN dives ON day_id = dive_days.id WHERE incident_id IS NULL`,
+/** The latest days of the phone owner's log. A `month` that has no days is ignored. */
+export async function selectLogPage(
+  connection: SqlConnection,
+  dayLimit: number,
+  month: string | null = null,
+): Promise<LogPage> {
+  const monthRows = await connection.execute<{ month: string; diveCount: number }>(
+    `SELECT substr(date, 1, 7) AS month, count(day_id) AS diveCount
+     FROM dive_days LEFT JOIN dives ON day_id = dive_days.id
+     WHERE incident_id IS NULL GROUP BY month ORDER BY month DESC`,
   );
-  const days = await selectDays(connection, 'incident_id IS NULL ORDER BY date DESC LIMIT ?', [
-    dayLimit,
-  ]);
-  return { ...totals, days };
+  const selectedMonth = monthRows.some((row) => row.month === month) ? month : null;
+  const days = await selectDays(
+    connection,
+    'incident_id IS NULL AND date LIKE ? ORDER BY date DESC LIMIT ?',
+    [`${selectedMonth ?? ''}%`, dayLimit],
+  );
+  return {
+    days,
+    totalDiveCount: monthRows.reduce((total, { diveCount }) => total + diveCount, 0),
+    months: monthRows.map((row) => row.month),
+    selectedMonth,
+  };
 }
 
 /** Oldest first. */
@@ -61,6 +81,28 @@ export function selectEarlierDays(
   ]);
 }
 
+/** Returns the day's id. The owner's usual gradient factors do not apply to a casualty. */
+export async function findOrCreateDay(
+  connection: SqlConnection,
+  date: string,
+  { incidentId, createUuid }: { incidentId: string | null; createUuid: () => string },
+): Promise<string> {
+  const [existingDay] = await connection.execute<{ id: string }>(
+    'SELECT id FROM dive_days WHERE incident_id IS ? AND date = ?',
+    [incidentId, date],
+  );
+  if (existingDay) return existingDay.id;
+
+  const dayId = createUuid();
+  const { gfLow, gfHigh } =
+    incidentId === null ? await selectUsualGradientFactors(connection) : DEFAULT_GRADIENT_FACTORS;
+  await connection.execute(
+    'INSERT INTO dive_days (id, incident_id, date, gf_low, gf_high) VALUES (?, ?, ?, ?, ?)',
+    [dayId, incidentId, date, gfLow, gfHigh],
+  );
+  return dayId;
+}
+
 export async function updateDay(
   connection: SqlConnection,
   dayId: string,
@@ -74,6 +116,13 @@ export async function updateDay(
 
 export async function deleteDay(connection: SqlConnection, dayId: string): Promise<void> {
   await connection.execute('DELETE FROM dive_days WHERE id = ?', [dayId]);
+}
+
+/** A day with a note is kept, so that no typed text is lost. */
+export async function deleteEmptyDays(connection: SqlConnection): Promise<void> {
+  await connection.execute(
+    'DELETE FROM dive_days WHERE note IS NULL AND id NOT IN (SELECT day_id FROM dives)',
+  );
 }
 
 /** `dayClause` is constant SQL that follows WHERE; values go in `parameters`. */

@@ -1,11 +1,12 @@
 // SQL that adds, edits and deletes dives. An `incidentId` of null means the phone owner's log.
-import { DEFAULT_GRADIENT_FACTORS } from '@/src/decompression/gradientFactors';
 import type { Dive, DiveSample, DiveTimeSpan } from '@/src/dives/dive';
 import type { DiveSummary, StoredDive } from '@/src/dives/diveLog';
 import { calculateSurfacedAt } from '@/src/dives/surfacing';
 import { createThumbnailPath } from '@/src/dives/thumbnailPath';
 import { convertWallClockToSeconds, getWallClockDate } from '@/src/dives/wallClock';
 import type { SqlConnection } from '@/src/services/DatabaseDriver';
+
+import { deleteEmptyDays, findOrCreateDay } from './diveDayRepository';
 
 export interface DiveDestination {
   incidentId: string | null;
@@ -157,32 +158,6 @@ async function findConflict(
     dive: { startAt, durationS },
     storedDive,
   };
-}
-
-async function findOrCreateDay(
-  connection: SqlConnection,
-  date: string,
-  { incidentId, createUuid }: DiveDestination,
-): Promise<string> {
-  const [existingDay] = await connection.execute<{ id: string }>(
-    'SELECT id FROM dive_days WHERE incident_id IS ? AND date = ?',
-    [incidentId, date],
-  );
-  if (existingDay) return existingDay.id;
-
-  const dayId = createUuid();
-  await connection.execute(
-    'INSERT INTO dive_days (id, incident_id, date, gf_low, gf_high) VALUES (?, ?, ?, ?, ?)',
-    [dayId, incidentId, date, DEFAULT_GRADIENT_FACTORS.gfLow, DEFAULT_GRADIENT_FACTORS.gfHigh],
-  );
-  return dayId;
-}
-
-/** A day with a note is kept, so that no typed text is lost. */
-async function deleteEmptyDays(connection: SqlConnection): Promise<void> {
-  await connection.execute(
-    'DELETE FROM dive_days WHERE note IS NULL AND id NOT IN (SELECT day_id FROM dives)',
-  );
 }
 
 function encodeSample({ tS, depthM, gasIdx, ppO2Bar, isBailout }: DiveSample): SampleTuple {

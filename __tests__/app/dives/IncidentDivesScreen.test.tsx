@@ -102,6 +102,15 @@ it('keeps a hand-entered dive out of the owner’s log', async () => {
   expect(screen.getByText('No dives yet')).toBeOnTheScreen();
 });
 
+it('lets a later dive be added before the surfacing time is confirmed', async () => {
+  await openIncidentDives([yesterdayDive]);
+  await attachSuggestedDives();
+  await pressControl('Add a later dive first');
+  await pressControl(/^Enter by hand/);
+  await submitDiveForm({ depth: '30', minutes: '25' });
+  expect(await screen.findByText(/^Last dive: Sat 9 Jan, 09:00/)).toBeOnTheScreen();
+});
+
 it('leads the DCS card with the symptoms warning', async () => {
   await openIncidentDives();
   await attachSuggestedDives();

@@ -31,6 +31,16 @@ describe('days list', () => {
     expect(screen.getByRole('button', { name: `${MONDAY}, 2 dives · max 25 m` })).toBeOnTheScreen();
   });
 
+  it('goes to a month that is beyond the first page', async () => {
+    const weeklyDives = Array.from({ length: 40 }, (_, weekIndex) =>
+      scheduleAfter(morningDive, weekIndex * 7 * 24, morningDive),
+    );
+    await renderDiveLog(weeklyDives);
+    await pressControl('Go to a month');
+    await pressControl('Jun', 'radio');
+    expect(await screen.findByText(MONDAY)).toBeOnTheScreen();
+  });
+
   it('recovers from a failed read', async () => {
     const app = await renderApp();
     await app.changeScenarios({ storage: 'reads-fail' });
@@ -54,9 +64,14 @@ describe('day', () => {
     expect(screen.getByText('1 h 30 min at the surface')).toBeOnTheScreen();
   });
 
+  it('shows the surface interval since the previous day', async () => {
+    await openTuesday();
+    expect(screen.getByText('20 h 00 min at the surface')).toBeOnTheScreen();
+  });
+
   it('says that an earlier day contributes', async () => {
     await openTuesday();
-    expect(screen.getByText(/^Includes gas left from Mon 1 Jun, 20 h 00 min/)).toBeOnTheScreen();
+    expect(screen.getByText('Includes gas left from Mon 1 Jun.')).toBeOnTheScreen();
   });
 
   it('leaves earlier days out when started fresh', async () => {
@@ -73,6 +88,17 @@ describe('day', () => {
     expect(
       await screen.findByRole('button', { name: /^Dive 1, .*Above your chosen GF ceiling/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('applies the usual gradient factors to another day', async () => {
+    await openTuesday();
+    await pressControl(/^Gradient factors/);
+    await enterText('GF high', '70');
+    await pressControl('Make these my usual factors', 'switch');
+    await pressControl('Save day');
+    await pressControl('Back');
+    await pressControl(new RegExp(`^${MONDAY}`));
+    expect(await screen.findByText('Low 30, high 70')).toBeOnTheScreen();
   });
 
   it('shows a saved note', async () => {

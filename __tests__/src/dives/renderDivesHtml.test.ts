@@ -40,6 +40,17 @@ it('draws each profile, with a ceiling where there was one', () => {
   expect(charts.map((chart) => chart.includes('stroke-dasharray'))).toEqual([true, false]);
 });
 
+it('draws a shallow dive on the depth scale of the deepest', () => {
+  const [, shallowChart] = renderDives([recordedDive, manualDive]).match(/<svg.*?<\/svg>/gs);
+  expect(shallowChart).toContain('>30 m</text>');
+});
+
+it('does not report a hand-entered shape above its ceiling as what the diver did', () => {
+  expect(renderDives([createSquareDive(28, 50)])).toMatch(
+    /This worst-case shape went shallower .* The real dive may not have\./,
+  );
+});
+
 it('leaves out the DCS figure', () => {
   expect(renderDives([recordedDive, manualDive])).not.toMatch(/DCS|1 in \d|model range/);
 });

@@ -15,6 +15,7 @@ import {
   selectDiveTimeSpans,
   selectDiveWithSamples,
 } from '@/src/storage/diveRepository';
+import { saveUsualGradientFactors } from '@/src/storage/gradientFactorRepository';
 import { deleteIncidentRow, upsertIncident } from '@/src/storage/incidentRepository';
 import { openConnection } from '@/src/storage/openConnection';
 
@@ -54,6 +55,61 @@ it('counts the whole log when a page holds part of it', async () => {
   expect(await selectLogPage(connection, 1)).toMatchObject({
     days: [{ date: '2026-06-03' }],
     totalDiveCount: 3,
+  });
+});
+
+describe('a page of one month', () => {
+  beforeEach(() =>
+    insertDives(
+      connection,
+      [nightDive, { ...nightDive, startAt: '2026-07-01T09:00:00' }],
+      OWNER_LOG,
+    ),
+  );
+
+  it('has only the days of that month', async () => {
+    expect((await selectLogPage(connection, 10, '2026-06')).days).toMatchObject([
+      { date: '2026-06-01' },
+    ]);
+  });
+
+  it('has the whole log when the month has no days', async () => {
+    expect((await selectLogPage(connection, 10, '2026-05')).days).toHaveLength(2);
+  });
+});
+
+describe('usual gradient factors', () => {
+  const usualFactors = { gfLow: 50, gfHigh: 70 };
+
+  it('apply to a day that is added later', async () => {
+    await saveUsualGradientFactors(connection, usualFactors);
+    await insertDives(connection, [nightDive], OWNER_LOG);
+    expect(await selectLogDays()).toMatchObject([usualFactors]);
+  });
+
+  it('replace the previous usual factors of a stored day', async () => {
+    await saveUsualGradientFactors(connection, { gfLow: 40, gfHigh: 80 });
+    await insertDives(connection, [nightDive], OWNER_LOG);
+    await saveUsualGradientFactors(connection, usualFactors);
+    expect(await selectLogDays()).toMatchObject([usualFactors]);
+  });
+
+  it('leave a day that has its own factors unchanged', async () => {
+    await insertDives(connection, [nightDive], OWNER_LOG);
+    const [day] = await selectLogDays();
+    await updateDay(connection, day.id, { ...day, gfHigh: 95 });
+    await saveUsualGradientFactors(connection, usualFactors);
+    expect(await selectLogDays()).toMatchObject([{ gfLow: 30, gfHigh: 95 }]);
+  });
+
+  it('do not apply to a casualty’s stored or later days', async () => {
+    await insertDives(connection, [nightDive], INCIDENT);
+    await saveUsualGradientFactors(connection, usualFactors);
+    await insertDives(connection, [scheduleAfter(nightDive, 8, nightDive)], INCIDENT);
+    expect(await selectIncidentDays(connection, 'incident-1')).toMatchObject([
+      { gfHigh: 85 },
+      { gfHigh: 85 },
+    ]);
   });
 });
 
