@@ -1,5 +1,4 @@
 // Wraps a SQLite driver so that a scenario can fill the dive log when the app launches.
-import { createLongLog } from '@/dev/samples/dives/sampleDives';
 import { createSampleLog } from '@/dev/samples/sampleLog';
 import { createScenario, listScenarios, type Scenario } from '@/dev/scenario';
 import type { DatabaseDriver } from '@/src/services/DatabaseDriver';
@@ -11,11 +10,7 @@ export function addSampleDives(
   driver: DatabaseDriver,
   createUuid: () => string,
 ): DatabaseDriver & { scenarios: Scenario[] } {
-  const sampleDives = createScenario<string>('sample-dives', [
-    'none',
-    '10-at-launch',
-    '800-at-launch',
-  ]);
+  const sampleDives = createScenario<string>('sample-dives', ['none', 'added-at-launch']);
   return {
     ...driver,
     scenarios: [...listScenarios({ driver }), sampleDives],
@@ -24,10 +19,7 @@ export function addSampleDives(
       const connection = await openConnection(driver, (failure) => {
         throw new Error(`Cannot add sample dives: openFailure=${failure}`);
       });
-      const dives =
-        sampleDives.getState() === '800-at-launch'
-          ? createLongLog(new Date(), 800)
-          : createSampleLog(new Date());
+      const dives = createSampleLog(new Date());
       await runTransaction(connection, () =>
         insertDives(connection, dives, { incidentId: null, createUuid }),
       );

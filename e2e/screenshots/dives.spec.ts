@@ -9,7 +9,7 @@ import {
   pressControl,
 } from '../support/preview';
 
-const SAMPLE_DIVES = { 'sample-dives': '10-at-launch' };
+const SAMPLE_DIVES = { 'sample-dives': 'added-at-launch' };
 
 test.beforeEach(({ page }) => page.clock.setSystemTime('2027-01-09T14:32:00+02:00'));
 
@@ -96,9 +96,13 @@ test('recorded dives', async ({ page }) => {
 });
 
 test('a long log', async ({ page }) => {
-  await openPreview(page, { 'sample-dives': '800-at-launch' });
+  await openPreview(page, { 'dive-file': '800-dives' });
   await openTab(page, 'Dives');
-  await page.getByText('800 dives').waitFor();
+  await pressControl(page, 'Add dives');
+  await pressControl(page, /^Import a file/);
+  await pressControl(page, 'Choose files');
+  await page.getByRole('button', { name: 'Done' }).click({ timeout: 150_000 });
+  await page.getByText('800 dives', { exact: true }).waitFor();
   await captureScreen(page, 'dives-long-log');
   await pressControl(page, 'Go to a month');
   await captureScreen(page, 'dives-months');
