@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
-import { useIsEventSaved } from '@/src/hooks/useIsEventSaved';
+import { useIsEventUnsaved } from '@/src/hooks/useIsEventUnsaved';
 import type { Incident } from '@/src/incident/incident';
 
 import { TimelineEntry } from './TimelineEntry';
@@ -13,7 +13,7 @@ import { TimelineEntry } from './TimelineEntry';
 const PAGE_SIZE = 30;
 
 export function Timeline({ incident }: { incident: Incident }): ReactElement {
-  const isEventSaved = useIsEventSaved();
+  const isEventUnsaved = useIsEventUnsaved();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleEvents = incident.events.slice(-visibleCount).reverse();
 
@@ -33,7 +33,7 @@ export function Timeline({ incident }: { incident: Incident }): ReactElement {
               key={event.id}
               event={event}
               incidentStart={incident.startedAt}
-              isSaved={isEventSaved(event.id)}
+              isUnsaved={isEventUnsaved(event.id)}
               isLast={index === visibleEvents.length - 1}
             />
           ))}

@@ -17,7 +17,7 @@ import { radius, spacing, type Tone } from '@/src/ui/tokens';
 interface TimelineEntryProps {
   event: IncidentEvent;
   incidentStart: Timestamp;
-  isSaved: boolean;
+  isUnsaved: boolean;
   isLast: boolean;
 }
 
@@ -48,7 +48,7 @@ function formatTimeQualifier(at: Timestamp, incidentStart: Timestamp): string {
 export const TimelineEntry = memo(function TimelineEntry({
   event,
   incidentStart,
-  isSaved,
+  isUnsaved,
   isLast,
 }: TimelineEntryProps): ReactElement {
   const styles = useStyles();
@@ -56,7 +56,7 @@ export const TimelineEntry = memo(function TimelineEntry({
   const { title, detail } = describeEvent(event);
   const time = formatClockTime(event.at);
   const timeQualifier = formatTimeQualifier(event.at, incidentStart);
-  const saveStatus = isSaved ? '' : 'Not saved yet';
+  const saveStatus = isUnsaved ? 'Not saved yet' : '';
 
   return (
     <View

@@ -12,12 +12,9 @@ import { useStore } from '@/src/hooks/useStore';
 import { formatCount } from '@/src/text/formatCount';
 import { radius, spacing } from '@/src/ui/tokens';
 
-const OPEN_FAILURE_CAUSES = {
+const FAILURE_CAUSES = {
   newerVersion: 'Saved data needs a newer Topside.',
   unreadable: 'Saved data could not be opened.',
-};
-
-const WRITE_FAILURE_CAUSES = {
   storageFull: 'Phone storage is full.',
   writeFailed: 'Saving failed.',
 };
@@ -32,7 +29,7 @@ export function StorageBanner(): ReactElement | null {
     return (
       <Banner
         tone="warning"
-        message={`${OPEN_FAILURE_CAUSES[openFailure]} New entries last only until the app closes.`}
+        message={`${FAILURE_CAUSES[openFailure]} New entries last only until the app closes.`}
       />
     );
   }
@@ -44,7 +41,7 @@ export function StorageBanner(): ReactElement | null {
     return (
       <Banner
         tone="warning"
-        message={`${WRITE_FAILURE_CAUSES[failure]} ${subject} not saved yet.`}
+        message={`${FAILURE_CAUSES[failure]} ${subject} not saved yet.`}
         action={
           <TextLink
             label="Retry"

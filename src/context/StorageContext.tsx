@@ -10,27 +10,36 @@ import {
 } from 'react';
 
 import { useStore } from '@/src/hooks/useStore';
+import type { DatabaseDriver } from '@/src/services/DatabaseDriver';
 import { AppDatabase } from '@/src/storage/AppDatabase';
 import { RETRY_INTERVAL_MS, WriteQueue } from '@/src/storage/WriteQueue';
 
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
-interface StorageContextValue {
+interface StorageState {
   database: AppDatabase;
   writeQueue: WriteQueue;
   /** How many times all data has been deleted since launch. */
   deletionCount: number;
+}
+
+interface StorageContextValue extends StorageState {
   deleteAllData: () => Promise<void>;
 }
 
 const StorageContext = createContext<StorageContextValue | null>(null);
 
+function createStorageState(driver: DatabaseDriver, deletionCount: number): StorageState {
+  const database = new AppDatabase(driver);
+  return { database, writeQueue: new WriteQueue(database), deletionCount };
+}
+
 export function StorageProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
-  const [database] = useState(() => new AppDatabase(services.databaseDriver));
-  const [writeQueue] = useState(() => new WriteQueue(database));
-  const [deletionCount, setDeletionCount] = useState(0);
+  const [{ database, writeQueue, deletionCount }, setStorageState] = useState(() =>
+    createStorageState(services.databaseDriver, 0),
+  );
   const hasFailedWrite = useStore(writeQueue.state, (state) => state.failure !== null);
 
   useEffect(() => () => void database.close(), [database]);
@@ -45,9 +54,8 @@ export function StorageProvider({ children }: PropsWithChildren): ReactElement {
     async function deleteAllData(): Promise<void> {
       services.clearFileCache();
       await services.packSource.removePack();
-      writeQueue.clear();
-      await database.deleteAllData();
-      setDeletionCount((count) => count + 1);
+      await database.deleteFile();
+      setStorageState(createStorageState(services.databaseDriver, deletionCount + 1));
     }
     return { database, writeQueue, deletionCount, deleteAllData };
   }, [database, writeQueue, deletionCount, services]);

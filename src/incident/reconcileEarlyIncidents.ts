@@ -10,7 +10,8 @@ export function reconcileEarlyIncidents(
   if (!storedOpenIncident || earlyIncidents.length === 0) return earlyIncidents;
 
   const [earlyIncident] = earlyIncidents;
-  const wasOpenedByEvent = earlyIncident.closedAt === null && earlyIncident.diverInvolved === null;
+  const { closedAt, diverInvolved, casualtyLabel } = earlyIncident;
+  const wasOpenedByEvent = closedAt === null && diverInvolved === null && casualtyLabel === null;
   if (!wasOpenedByEvent) {
     return [{ ...storedOpenIncident, closedAt: earlyIncident.startedAt }, ...earlyIncidents];
   }

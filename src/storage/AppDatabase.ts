@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import type { DatabaseDriver, SqlConnection } from '@/src/services/DatabaseDriver';
 import { createStore } from '@/src/state/createStore';
 
-import { openConnection, type OpenFailure } from './openConnection';
+import { openConnection, type OpenFailure, openMemoryConnection } from './openConnection';
 import { runTransaction, type SqlOperation } from './runTransaction';
 
 export class AppDatabase {
@@ -13,6 +13,7 @@ export class AppDatabase {
 
   private readonly mutex = new Mutex();
   private connection: Promise<SqlConnection> | null = null;
+  private isDeleted = false;
 
   constructor(private readonly driver: DatabaseDriver) {}
 
@@ -25,15 +26,24 @@ export class AppDatabase {
     return this.runExclusive((connection) => runTransaction(connection, operation));
   }
 
+  /** Leaves the file untouched from now on, for a caller that cannot read its rows. */
+  fallBackToMemory(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      this.openFailure.setState(this.openFailure.getState() ?? 'unreadable');
+      await this.closeConnection().catch(() => undefined);
+    });
+  }
+
   /**
    * Deletes the file rather than its rows, which also works on a full disk or a corrupt file.
-   * Closing removes the write-ahead log. The next operation creates an empty database.
+   * Closing removes the write-ahead log. Every later operation on this instance rejects, so a
+   * queued write or a running import cannot store deleted data again.
    */
-  deleteAllData(): Promise<void> {
+  deleteFile(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.closeConnection();
       await this.driver.deleteFile();
-      this.openFailure.setState(null);
+      this.isDeleted = true;
     });
   }
 
@@ -49,7 +59,10 @@ export class AppDatabase {
 
   private runExclusive<Result>(operation: SqlOperation<Result>): Promise<Result> {
     return this.mutex.runExclusive(async () => {
-      this.connection ??= openConnection(this.driver, this.openFailure.setState);
+      if (this.isDeleted) throw new Error('AppDatabase is used after deleteFile()');
+      this.connection ??= this.openFailure.getState()
+        ? openMemoryConnection(this.driver)
+        : openConnection(this.driver, this.openFailure.setState);
       return operation(await this.connection);
     });
   }

@@ -37,8 +37,7 @@ export class IncidentStore {
   ) {}
 
   async loadIncidents(): Promise<void> {
-    // With no database at all the record starts empty, and AppDatabase.openFailure tells the user.
-    const storedIncidents = await this.database.read(selectIncidents).catch(() => []);
+    const storedIncidents = await this.readStoredIncidents();
     if (this.isLoaded.getState()) return;
 
     const earlyIncidents = this.incidents.getState();
@@ -121,6 +120,16 @@ export class IncidentStore {
   deleteIncident(incidentId: string): void {
     this.incidents.setState(this.incidents.getState().filter(({ id }) => id !== incidentId));
     this.writeQueue.enqueue((connection) => deleteIncidentRow(connection, incidentId));
+  }
+
+  private async readStoredIncidents(): Promise<Incident[]> {
+    try {
+      return await this.database.read(selectIncidents);
+    } catch {
+      // The file may hold an open incident, beside which the unique index rejects a new one.
+      await this.database.fallBackToMemory();
+      return [];
+    }
   }
 
   private createEmptyIncident(): Incident {

@@ -21,7 +21,7 @@ interface WriteQueueState {
 export class WriteQueue {
   readonly state = createStore<WriteQueueState>({ unsavedEventIds: [], failure: null });
 
-  private writes: QueuedWrite[] = [];
+  private readonly writes: QueuedWrite[] = [];
   private isFlushing = false;
 
   constructor(private readonly database: AppDatabase) {}
@@ -38,9 +38,8 @@ export class WriteQueue {
     this.isFlushing = true;
     try {
       while (this.writes.length > 0) {
-        const [nextWrite] = this.writes;
-        await this.database.write(nextWrite.operation);
-        this.writes = this.writes.filter((write) => write !== nextWrite);
+        await this.database.write(this.writes[0].operation);
+        this.writes.shift();
       }
       this.publishState(null);
     } catch (error) {
@@ -48,11 +47,6 @@ export class WriteQueue {
     } finally {
       this.isFlushing = false;
     }
-  }
-
-  clear(): void {
-    this.writes = [];
-    this.publishState(null);
   }
 
   private publishState(failure: WriteQueueState['failure']): void {

@@ -3,10 +3,11 @@
 import { rejectAfterTimeout } from '@/src/async/rejectAfterTimeout';
 import type { DatabaseDriver, SqlConnection } from '@/src/services/DatabaseDriver';
 
+import { isStorageFullError } from './isStorageFullError';
 import { MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
 
-export type OpenFailure = 'newerVersion' | 'unreadable';
+export type OpenFailure = 'newerVersion' | 'storageFull' | 'unreadable';
 
 export const OPEN_TIMEOUT_MS = 10_000;
 
@@ -55,14 +56,34 @@ async function prepareConnection(connection: SqlConnection): Promise<SqlConnecti
   }
 }
 
+async function openFileWithTimeout(driver: DatabaseDriver): Promise<SqlConnection> {
+  const pendingConnection = driver.openFile();
+  try {
+    return await rejectAfterTimeout(pendingConnection, OPEN_TIMEOUT_MS);
+  } catch (error) {
+    // A connection that opens after the timeout would keep the file from being deleted.
+    pendingConnection.then((connection) => connection.close()).catch(() => undefined);
+    throw error;
+  }
+}
+
+function classifyOpenError(error: unknown): OpenFailure {
+  if (error instanceof NewerSchemaError) return 'newerVersion';
+  return isStorageFullError(error) ? 'storageFull' : 'unreadable';
+}
+
+export async function openMemoryConnection(driver: DatabaseDriver): Promise<SqlConnection> {
+  return prepareConnection(await driver.openInMemory());
+}
+
 export async function openConnection(
   driver: DatabaseDriver,
   onFailure: (failure: OpenFailure) => void,
 ): Promise<SqlConnection> {
   try {
-    return await prepareConnection(await rejectAfterTimeout(driver.openFile(), OPEN_TIMEOUT_MS));
+    return await prepareConnection(await openFileWithTimeout(driver));
   } catch (error) {
-    onFailure(error instanceof NewerSchemaError ? 'newerVersion' : 'unreadable');
-    return prepareConnection(await driver.openInMemory());
+    onFailure(classifyOpenError(error));
+    return openMemoryConnection(driver);
   }
 }

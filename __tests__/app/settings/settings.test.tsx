@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestDatabaseDriver } from '@/__tests__/support/createTestDatabaseDriver';
 import { addNote, startIncident } from '@/__tests__/support/incidentSteps';
 import { advanceTime, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
 import { seedPlan } from '@/__tests__/support/seedPlan';
@@ -46,6 +47,24 @@ describe('Delete all data', () => {
     await deleteAllData();
     await advanceTime(RETRY_INTERVAL_MS);
     expect(await listNonEmptyTables(app.connection)).toEqual([]);
+  });
+
+  it('keeps queued events when the file cannot be deleted', async () => {
+    const deleteFile = () => Promise.reject(new Error('EBUSY'));
+    const app = await renderApp({ databaseDriver: { ...createTestDatabaseDriver(), deleteFile } });
+    await app.changeScenarios({ storage: 'full' });
+    await pressControl(/^Call local emergency/);
+    await deleteAllData();
+    await app.changeScenarios({ storage: 'works' });
+    await pressControl('Retry saving');
+    expect(await app.connection.execute('SELECT kind FROM events')).toEqual([{ kind: 'call' }]);
+  });
+
+  it('saves new entries afterwards', async () => {
+    const { connection } = await renderApp();
+    await deleteAllData();
+    await pressControl(/^Call local emergency/);
+    expect(await connection.execute('SELECT kind FROM events')).toEqual([{ kind: 'call' }]);
   });
 
   it('clears the cached files', async () => {

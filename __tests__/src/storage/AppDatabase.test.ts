@@ -1,6 +1,10 @@
 import { createUnusableDatabaseFiles } from '@/__tests__/support/createUnusableDatabaseFiles';
 import { createTestDatabaseDriver } from '@/__tests__/support/createTestDatabaseDriver';
 import { launchIncidentStore, waitForWrites } from '@/__tests__/support/launchIncidentStore';
+import { selectScenarios } from '@/dev/scenario';
+import { addStorageFaults } from '@/dev/stand-ins/addStorageFaults';
+import { delay } from '@/src/async/delay';
+import { OPEN_TIMEOUT_MS } from '@/src/storage/openConnection';
 
 async function logEventOnFile(fileKind) {
   const fileBytes = (await createUnusableDatabaseFiles())[fileKind];
@@ -28,7 +32,7 @@ describe.each([
 
   it('starts with a usable file after all data is deleted', async () => {
     const { database, driver } = await logEventOnFile(fileKind);
-    await database.deleteAllData();
+    await database.deleteFile();
     const nextLaunch = await launchIncidentStore({ driver });
     expect(nextLaunch.database.openFailure.getState()).toBeNull();
   });
@@ -47,14 +51,58 @@ it('leaves no deleted text in the file', async () => {
   const { store, database, driver } = await launchIncidentStore();
   store.logEvent({ kind: 'note', text: 'private note' });
   await waitForWrites();
-  await database.deleteAllData();
+  await database.deleteFile();
   expect(Buffer.from(await driver.exportFileBytes()).includes('private note')).toBe(false);
 });
 
-it('saves again after all data is deleted', async () => {
+it('stores no event that is logged while the file is being deleted', async () => {
   const { store, database, driver } = await launchIncidentStore();
-  await database.deleteAllData();
-  store.logEvent({ kind: 'note' });
+  store.updateIncident({ casualtyLabel: 'Private' });
+  const deletion = database.deleteFile();
+  store.logEvent({ kind: 'location' });
+  await deletion;
   await waitForWrites();
-  expect((await launchIncidentStore({ driver })).store.getOpenIncident()).not.toBeNull();
+  expect((await launchIncidentStore({ driver })).store.getOpenIncident()).toBeNull();
+});
+
+it('reports storageFull when the schema cannot be written', async () => {
+  const driver = addStorageFaults(createTestDatabaseDriver());
+  selectScenarios({ driver }, { storage: 'full' });
+  const { database } = await launchIncidentStore({ driver });
+  expect(database.openFailure.getState()).toBe('storageFull');
+});
+
+describe('with an open incident that cannot be read', () => {
+  async function launchOnUnreadableIncident() {
+    const { store, driver, executeSql } = await launchIncidentStore();
+    store.updateIncident({});
+    await waitForWrites();
+    await executeSql("UPDATE incidents SET details_json = '{'");
+    return launchIncidentStore({ driver });
+  }
+
+  it('reports unreadable', async () => {
+    const { database } = await launchOnUnreadableIncident();
+    expect(database.openFailure.getState()).toBe('unreadable');
+  });
+
+  it('keeps working in memory', async () => {
+    const { store, readStoredIncidents } = await launchOnUnreadableIncident();
+    store.logEvent({ kind: 'note' });
+    expect(await readStoredIncidents()).toHaveLength(1);
+  });
+});
+
+describe('with a file that opens after the timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('closes the late connection', async () => {
+    const close = jest.fn();
+    const openFile = () => delay(OPEN_TIMEOUT_MS + 1).then(() => ({ close }));
+    const launch = launchIncidentStore({ driver: { ...createTestDatabaseDriver(), openFile } });
+    await jest.advanceTimersByTimeAsync(OPEN_TIMEOUT_MS + 1);
+    await launch;
+    expect(close).toHaveBeenCalledTimes(1);
+  });
 });

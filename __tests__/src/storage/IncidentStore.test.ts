@@ -106,15 +106,18 @@ describe('before the database has opened', () => {
     expect(listEventTexts(await readStoredIncidents())).toEqual([['stored', 'early']]);
   });
 
-  it('closes the stored incident when the user has started another', async () => {
-    const { store, readStoredIncidents } = await relaunchWithOpenIncident();
-    store.updateIncident({ diverInvolved: true });
-    await store.loadIncidents();
-    expect(await readStoredIncidents()).toMatchObject([
-      { closedAt: expect.anything() },
-      { closedAt: null, diverInvolved: true },
-    ]);
-  });
+  it.each([{ diverInvolved: true }, { casualtyLabel: 'Swimmer' }])(
+    'closes the stored incident when the user has started another with %j',
+    async (fields) => {
+      const { store, readStoredIncidents } = await relaunchWithOpenIncident();
+      store.updateIncident(fields);
+      await store.loadIncidents();
+      expect(await readStoredIncidents()).toMatchObject([
+        { closedAt: expect.anything() },
+        { closedAt: null, ...fields },
+      ]);
+    },
+  );
 });
 
 describe('when SQLite reports a full database', () => {

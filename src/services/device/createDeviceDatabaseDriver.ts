@@ -5,6 +5,9 @@ import type { DatabaseDriver, SqlConnection, SqlValue } from '@/src/services/Dat
 
 const FILE_NAME = 'topside.db';
 
+// On iOS a missing file and a failed deletion have the same error code.
+const FILE_NOT_FOUND_PATTERN = /Database .* not found/;
+
 function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
     executeScript: (sql) => database.execAsync(sql),
@@ -28,6 +31,12 @@ export function createDeviceDatabaseDriver(getDirectory?: () => string): Databas
     openFile: async () =>
       createConnection(await openDatabaseAsync(FILE_NAME, {}, getDirectory?.())),
     openInMemory: async () => createConnection(await openDatabaseAsync(':memory:')),
-    deleteFile: () => deleteDatabaseAsync(FILE_NAME, getDirectory?.()),
+    async deleteFile() {
+      try {
+        await deleteDatabaseAsync(FILE_NAME, getDirectory?.());
+      } catch (error) {
+        if (!FILE_NOT_FOUND_PATTERN.test(String(error))) throw error;
+      }
+    },
   };
 }

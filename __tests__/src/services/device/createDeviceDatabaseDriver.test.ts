@@ -26,6 +26,16 @@ it('deletes the file from the given directory', async () => {
   expect(deleteDatabaseAsync).toHaveBeenCalledWith('topside.db', '/no_backup');
 });
 
+it('counts a missing file as deleted', async () => {
+  deleteDatabaseAsync.mockRejectedValue(new Error("Database '/no_backup/topside.db' not found"));
+  await expect(driver.deleteFile()).resolves.toBeUndefined();
+});
+
+it('rejects when the file cannot be deleted', async () => {
+  deleteDatabaseAsync.mockRejectedValue(new Error('Unable to delete the database file'));
+  await expect(driver.deleteFile()).rejects.toThrow('Unable to delete');
+});
+
 it('returns the rows for the bound parameters', async () => {
   const connection = await driver.openFile();
   expect(await connection.execute('SELECT ? AS id', [7])).toEqual([{ id: 7 }]);
