@@ -4,13 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { BeatCounter } from '@/components/cpr/BeatCounter';
-import { CprReminder } from '@/components/cpr/CprReminder';
+import { ShockReminder, SwapReminder } from '@/components/cpr/CprReminders';
 import { CueSources } from '@/components/cpr/CueSources';
+import { HelpLinks } from '@/components/cpr/HelpLinks';
 import { AgeButtons, AgeControl, ModeControl, RateControl } from '@/components/cpr/OptionControls';
 import { OutputToggles } from '@/components/cpr/OutputToggles';
 import { SessionActions } from '@/components/cpr/SessionActions';
 import { CycleMetric, ElapsedMetric } from '@/components/cpr/SessionMetrics';
-import { SoundFailureNotice, StoppedNotice } from '@/components/cpr/SessionNotices';
+import { SoundFailureNotice } from '@/components/cpr/SoundFailureNotice';
+import { StoppedSession } from '@/components/cpr/StoppedSession';
 import { TechniqueCue } from '@/components/cpr/TechniqueCue';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CardContainer } from '@/components/ui/CardContainer';
@@ -29,6 +31,7 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isAgeInTitleBar = width / fontScale >= MIN_WIDTH_FOR_AGE_IN_TITLE_BAR;
   const isModeAboveCounter = !useIsShortScreen() && !options.isAgeUnknown;
+  if (status === 'stopped') return <StoppedSession onRestart={startSession} />;
 
   const modeControl = <ModeControl options={options} onChange={changeOptions} />;
   const ageControl = !options.isAgeUnknown && (
@@ -54,7 +57,6 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
         )
       }
     >
-      {status === 'stopped' && <StoppedNotice />}
       {isModeAboveCounter && modeControl}
       {status === 'running' ? (
         <BeatCounter />
@@ -63,10 +65,12 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
           <BeatCounter />
         </PressTarget>
       )}
+      <SwapReminder />
       <SoundFailureNotice />
       {!isAgeInTitleBar && ageControl}
       <TechniqueCue age={options.age} />
-      <CprReminder />
+      <ShockReminder />
+      <HelpLinks />
       {!isModeAboveCounter && modeControl}
       <CardContainer style={styles.metrics}>
         <ElapsedMetric />

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useIncident } from '@/src/context/IncidentContext';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
+import { useKeepAwakeOnFocus } from '@/src/hooks/useKeepAwakeOnFocus';
 import { getCasualtyName } from '@/src/incident/describeIncident';
 import { buildSummary } from '@/src/report/buildSummary';
 import { formatTimeAndDate, formatUtcOffset } from '@/src/time/timestamp';
@@ -15,6 +16,7 @@ import { formatTimeAndDate, formatUtcOffset } from '@/src/time/timestamp';
 export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactElement {
   const incident = useIncident(route.params.incidentId);
   const depthUnit = useDepthUnit();
+  useKeepAwakeOnFocus();
   if (!incident) return <MissingIncidentScreen />;
 
   const { startedAt } = incident;

@@ -19,6 +19,7 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useOpenIncident } from '@/src/context/IncidentContext';
+import { useActivePlan } from '@/src/context/PlansContext';
 import { formatIncidentKind, getCasualtyName } from '@/src/incident/describeIncident';
 import type { Incident } from '@/src/incident/incident';
 import { listEquipmentFacts } from '@/src/report/facts';
@@ -52,12 +53,20 @@ function OpenIncident({ incident }: { incident: Incident }): ReactElement {
   const hasNoteDraft = noteDraft.trim() !== '';
   const { discardSheet } = useDiscardGuard(hasNoteDraft);
   const incidentId = incident.id;
+  // The record keeps the plan of its start, but the equipment is on the boat that is in use now.
+  const plan = useActivePlan() ?? incident.plan;
+
+  // The report would lack an unfinished note, and closing the incident there would lose it.
+  function openReport(): void {
+    if (hasNoteDraft) setSheetName('note');
+    else navigation.navigate('Report', { incidentId });
+  }
 
   const closeSheet = (): void => setSheetName(null);
   const sheets = {
     note: <NoteSheet draft={noteDraft} onChangeDraft={setNoteDraft} onClose={closeSheet} />,
     casualty: <CasualtySheet incident={incident} onClose={closeSheet} />,
-    close: <CloseIncidentSheet incidentId={incidentId} onCancel={closeSheet} />,
+    close: <CloseIncidentSheet incidentId={incidentId} onDismiss={closeSheet} />,
   };
 
   return (
@@ -74,11 +83,7 @@ function OpenIncident({ incident }: { incident: Incident }): ReactElement {
             appearance="outline"
             onPress={() => setSheetName('note')}
           />
-          <ActionButton
-            label="Report"
-            icon="document-text-outline"
-            onPress={() => navigation.navigate('Report', { incidentId })}
-          />
+          <ActionButton label="Report" icon="document-text-outline" onPress={openReport} />
         </ButtonRow>
       }
     >
@@ -86,9 +91,7 @@ function OpenIncident({ incident }: { incident: Incident }): ReactElement {
       <IncidentTasks incident={incident} />
       <CareTiles incident={incident} />
       <FactCard group={{ title: 'Treatment', facts: listTreatmentFacts(incident) }} />
-      {incident.plan && (
-        <FactCard group={{ title: incident.plan.name, facts: listEquipmentFacts(incident.plan) }} />
-      )}
+      {plan && <FactCard group={{ title: plan.name, facts: listEquipmentFacts(plan) }} />}
       <Timeline incident={incident} />
       <NavigationRow
         icon="person-outline"

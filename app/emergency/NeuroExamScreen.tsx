@@ -1,19 +1,18 @@
 // The field neurological exam: its introduction, one step at a time, and the summary.
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { ExamIntroduction } from '@/components/neuro-exam/ExamIntroduction';
 import { ExamStep } from '@/components/neuro-exam/ExamStep';
 import { ExamSummary } from '@/components/neuro-exam/ExamSummary';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { useServices } from '@/src/context/ServicesContext';
+import { useKeepAwakeOnFocus } from '@/src/hooks/useKeepAwakeOnFocus';
 import { useNeuroExam } from '@/src/hooks/useNeuroExam';
 
 export function NeuroExamScreen(): ReactElement {
-  const { keepAwake } = useServices();
   const exam = useNeuroExam();
   const { discardSheet } = useDiscardGuard(exam.hasUnsavedNotes);
   // Most steps take both hands.
-  useEffect(() => keepAwake.acquireLock(), [keepAwake]);
+  useKeepAwakeOnFocus();
 
   if (exam.position) {
     const { stepIndex } = exam.position;

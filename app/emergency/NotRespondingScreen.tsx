@@ -9,12 +9,14 @@ import { Illustration } from '@/components/illustration/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { CardContainer } from '@/components/ui/CardContainer';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { TextLink } from '@/components/ui/TextLink';
 import { getCprFigures } from '@/src/cards/cprFigures';
 import { useCprPrompter } from '@/src/context/CprSessionContext';
 import type { CprOptions } from '@/src/cpr/CprPrompter';
 import { CPR_GUIDANCE } from '@/src/cpr/guidance';
 import { useCprDefaults } from '@/src/hooks/useCprDefaults';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { useKeepAwakeOnFocus } from '@/src/hooks/useKeepAwakeOnFocus';
 import { createThemedStyles } from '@/src/hooks/usePalette';
 import { spacing } from '@/src/ui/tokens';
 
@@ -26,6 +28,8 @@ export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>
   const { call, fetchAed, abnormalBreathing, checkBreathing } = CPR_GUIDANCE;
   const options = useMemo((): CprOptions => ({ ...defaults, mode: 'with_breaths' }), [defaults]);
   useEffect(() => prompter.preloadSounds(options), [prompter, options]);
+  // Opening the airway takes both hands.
+  useKeepAwakeOnFocus();
 
   function startCpr({ withOpeningBreaths }: { withOpeningBreaths: boolean }): void {
     prompter.startSession({ ...options, isAgeUnknown: withOpeningBreaths }, withOpeningBreaths);
@@ -61,7 +65,18 @@ export function NotRespondingScreen({ navigation }: ScreenProps<'NotResponding'>
 
   // With large text the answers would fill the screen, so they scroll with the question.
   return (
-    <ScreenLayout title="Not responding?" footer={!isLargeText && answers}>
+    <ScreenLayout
+      title="Not responding?"
+      titleAccessory={
+        <TextLink
+          label="Radio"
+          accessibilityLabel="What to say on the radio"
+          icon="radio-outline"
+          onPress={() => navigation.navigate('CallScript', { channel: 'radio' })}
+        />
+      }
+      footer={!isLargeText && answers}
+    >
       <CardContainer style={styles.callCard}>
         <AppText role="heading" variant="heading" color="emergency">
           {call.text}

@@ -32,21 +32,21 @@ function IncidentReport({ incident }: { incident: Incident }): ReactElement {
   const navigation = useNavigation();
   const depthUnit = useDepthUnit();
   const { sharePdf, failure } = useReportExport(incident);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [sheetName, setSheetName] = useState<'close' | 'delete' | null>(null);
 
   const { casualty, care } = buildSummary(incident, depthUnit);
-  const ConfirmationSheet = incident.closedAt ? DeleteIncidentSheet : CloseIncidentSheet;
+  const closeSheet = (): void => setSheetName(null);
+  const sheets = {
+    close: <CloseIncidentSheet incidentId={incident.id} onDismiss={closeSheet} />,
+    delete: <DeleteIncidentSheet incidentId={incident.id} onCancel={closeSheet} />,
+  };
 
   return (
     <ScreenLayout
       eyebrow="Incident report"
       title={getCasualtyName(incident)}
       titleAccessory={<IncidentStatusBadge incident={incident} />}
-      sheet={
-        isConfirming && (
-          <ConfirmationSheet incidentId={incident.id} onCancel={() => setIsConfirming(false)} />
-        )
-      }
+      sheet={sheetName && sheets[sheetName]}
       footer={
         <>
           {failure && <PdfFailureNotice failure={failure} />}
@@ -54,7 +54,7 @@ function IncidentReport({ incident }: { incident: Incident }): ReactElement {
             <ActionButton
               label={incident.closedAt ? 'Delete' : 'Close incident'}
               appearance="outline"
-              onPress={() => setIsConfirming(true)}
+              onPress={() => setSheetName(incident.closedAt ? 'delete' : 'close')}
             />
             <ActionButton label="Share PDF" icon="share-outline" onPress={sharePdf} />
           </ButtonRow>

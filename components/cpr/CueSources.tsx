@@ -17,7 +17,6 @@ export function CueSources({ age }: { age: CprAge }): ReactElement {
     { label: 'Head, nose and mouth for a breath', sourceIds: BREATH_CUES[age].sourceIds },
     { label: 'How much to blow', sourceIds: CPR_GUIDANCE.blow.sourceIds },
     { label: 'Sending for the AED', sourceIds: CPR_GUIDANCE.fetchAed.sourceIds },
-    { label: 'After CPR', sourceIds: CPR_GUIDANCE.keepWatching.sourceIds },
   ];
   return (
     <>

@@ -12,7 +12,8 @@ import { createThemedStyles } from '@/src/hooks/usePalette';
 import { useRepeatPressGuard } from '@/src/hooks/useRepeatPressGuard';
 import { filterEvents, type Incident } from '@/src/incident/incident';
 import { calculateOxygenDurationMs, findRunningOxygenPeriod } from '@/src/incident/oxygenPeriods';
-import { formatDuration, formatStopwatch } from '@/src/time/formatDuration';
+import { formatResultAge } from '@/src/neuroExam/neuroResults';
+import { formatStopwatch } from '@/src/time/formatDuration';
 import { spacing } from '@/src/ui/tokens';
 
 export function CareTiles({ incident }: { incident: Incident }): ReactElement {
@@ -58,9 +59,7 @@ function NeuroExamTile({ incident }: { incident: Incident }): ReactElement {
   return (
     <CareTile
       label="Neuro exam"
-      value={
-        latestResult ? `${formatDuration(now.epochMs - latestResult.at.epochMs)} ago` : 'Not done'
-      }
+      value={latestResult ? formatResultAge(now.epochMs - latestResult.at.epochMs) : 'Not done'}
       actionLabel={latestResult ? 'Repeat exam' : 'Start exam'}
       onPress={() => navigation.navigate('NeuroExam')}
     />

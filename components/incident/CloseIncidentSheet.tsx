@@ -3,22 +3,28 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useCprPrompter, useCprSession } from '@/src/context/CprSessionContext';
 import { useIncidentStore } from '@/src/context/IncidentContext';
 
 interface CloseIncidentSheetProps {
   incidentId: string;
-  onCancel: () => void;
+  onDismiss: () => void;
 }
 
 export function CloseIncidentSheet({
   incidentId,
-  onCancel,
+  onDismiss,
 }: CloseIncidentSheetProps): ReactElement {
   const navigation = useNavigation();
   const incidentStore = useIncidentStore();
+  const prompter = useCprPrompter();
+  const isCprRunning = useCprSession() !== null;
 
   function closeIncident(): void {
+    prompter.stopSession();
     incidentStore.closeIncident();
+    // A screen below with unsaved text can prevent the reset, which leaves this screen in front.
+    onDismiss();
     navigation.reset({
       index: 1,
       routes: [{ name: 'Tabs' }, { name: 'Report', params: { incidentId } }],
@@ -27,11 +33,11 @@ export function CloseIncidentSheet({
 
   return (
     <ConfirmSheet
-      title="Close this incident?"
+      title={isCprRunning ? 'Stop CPR and close?' : 'Close this incident?'}
       message="Close it once someone else has taken over care. You can still share the report, but you cannot add to it."
       cancelLabel="Keep it open"
       confirmLabel="Close it"
-      onCancel={onCancel}
+      onCancel={onDismiss}
       onConfirm={closeIncident}
     />
   );

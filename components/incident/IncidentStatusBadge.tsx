@@ -5,14 +5,16 @@ import { Badge } from '@/components/ui/Badge';
 import { useNow } from '@/src/hooks/useNow';
 import type { Incident } from '@/src/incident/incident';
 import { formatDuration } from '@/src/time/formatDuration';
+import { MS_PER_MINUTE } from '@/src/time/timestamp';
 
 export function IncidentStatusBadge({ incident }: { incident: Incident }): ReactElement {
   const now = useNow();
   if (incident.closedAt) return <Badge tone="neutral" icon="lock-closed-outline" label="Closed" />;
+  const ageMs = now.epochMs - incident.startedAt.epochMs;
   return (
     <Badge
       tone="emergency"
-      label={`Open ${formatDuration(now.epochMs - incident.startedAt.epochMs)}`}
+      label={ageMs < MS_PER_MINUTE ? 'Open' : `Open ${formatDuration(ageMs)}`}
     />
   );
 }

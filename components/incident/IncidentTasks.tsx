@@ -2,15 +2,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Icon } from '@/components/ui/Icon';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { countMissingDetails } from '@/src/callScript/countMissingDetails';
+import { useCallNumbers, useDialer } from '@/src/context/CallNumbersContext';
+import { getLocalTarget } from '@/src/emergencyNumbers/callTargets';
 import type { Incident } from '@/src/incident/incident';
 import { describeCalls, findLatestCardStep } from '@/src/incident/taskProgress';
 import { formatCount } from '@/src/text/formatCount';
 
 export function IncidentTasks({ incident }: { incident: Incident }): ReactElement {
   const navigation = useNavigation();
-  const calls = describeCalls(incident);
   const latestStep = findLatestCardStep(incident);
   const missingDetailCount = countMissingDetails(incident);
 
@@ -22,13 +24,7 @@ export function IncidentTasks({ incident }: { incident: Incident }): ReactElemen
 
   return (
     <>
-      <NavigationRow
-        icon={calls.isEmergencyNumberDialled ? 'checkmark' : 1}
-        tone={calls.isEmergencyNumberDialled ? 'success' : 'emergency'}
-        title="Call for help"
-        subtitle={calls.summary}
-        onPress={() => navigation.navigate('OtherNumbers')}
-      />
+      <CallTask incident={incident} />
       <NavigationRow
         icon={2}
         title="Give first aid"
@@ -46,5 +42,31 @@ export function IncidentTasks({ incident }: { incident: Incident }): ReactElemen
         onPress={() => navigation.navigate('CallScript')}
       />
     </>
+  );
+}
+
+/** Dials the emergency number. After that, it leads to the other numbers and the radio. */
+function CallTask({ incident }: { incident: Incident }): ReactElement {
+  const navigation = useNavigation();
+  const { callNumbers } = useCallNumbers();
+  const { dialTarget } = useDialer();
+  const { isEmergencyNumberDialled, summary } = describeCalls(incident);
+  const labels = { title: 'Call for help', subtitle: summary };
+
+  return isEmergencyNumberDialled ? (
+    <NavigationRow
+      {...labels}
+      icon="checkmark"
+      tone="success"
+      onPress={() => navigation.navigate('OtherNumbers')}
+    />
+  ) : (
+    <NavigationRow
+      {...labels}
+      icon={1}
+      tone="emergency"
+      accessory={<Icon name="call" color="emergency" />}
+      onPress={() => dialTarget(getLocalTarget(callNumbers))}
+    />
   );
 }

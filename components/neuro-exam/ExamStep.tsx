@@ -8,12 +8,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StepProgress } from '@/components/ui/StepProgress';
 import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import type { NeuroExam } from '@/src/hooks/useNeuroExam';
 import { NEURO_STEPS } from '@/src/neuroExam/examContent';
 import type { StampedNeuroResult } from '@/src/neuroExam/neuroResults';
 import { spacing } from '@/src/ui/tokens';
 
 import { AbnormalSheet } from './AbnormalSheet';
+import { AbnormalSigns } from './AbnormalSigns';
 import { NoteField } from './NoteField';
 import { OutcomeBadge } from './OutcomeBadge';
 import { OutcomeButtons } from './OutcomeButtons';
@@ -29,8 +32,14 @@ interface ExamStepProps {
 export function ExamStep({ exam, stepIndex, sheet }: ExamStepProps): ReactElement {
   const [isAbnormalSheetOpen, setIsAbnormalSheetOpen] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   const step = NEURO_STEPS[stepIndex];
   const earlierResult = exam.results.findLast(({ stepKey }) => stepKey === step.key);
+
+  // The signs are needed to answer, so they scroll only where the footer would fill the screen.
+  const areSignsInFooter = !isLargeText && !(isShortScreen && step.standingWarning);
+  const abnormalSigns = <AbnormalSigns signs={step.abnormalSigns} />;
 
   return (
     <ScreenLayout
@@ -47,11 +56,14 @@ export function ExamStep({ exam, stepIndex, sheet }: ExamStepProps): ReactElemen
       // On a small phone the buttons and the keyboard together would hide the note.
       footer={
         !isKeyboardVisible && (
-          <OutcomeButtons
-            step={step}
-            onSave={exam.saveResult}
-            onAbnormal={() => setIsAbnormalSheetOpen(true)}
-          />
+          <>
+            {areSignsInFooter && abnormalSigns}
+            <OutcomeButtons
+              step={step}
+              onSave={exam.saveResult}
+              onAbnormal={() => setIsAbnormalSheetOpen(true)}
+            />
+          </>
         )
       }
       sheet={
@@ -64,6 +76,7 @@ export function ExamStep({ exam, stepIndex, sheet }: ExamStepProps): ReactElemen
       <SavedResultLine exam={exam} />
       {earlierResult && <EarlierResult result={earlierResult} />}
       <StepInstructions step={step} />
+      {!areSignsInFooter && abnormalSigns}
       <NoteField exam={exam} />
     </ScreenLayout>
   );

@@ -12,9 +12,7 @@ import { useIsSettled } from '@/src/hooks/useIsSettled';
 import type { NeuroExam } from '@/src/hooks/useNeuroExam';
 import { useNow } from '@/src/hooks/useNow';
 import { NEURO_GUIDANCE } from '@/src/neuroExam/examContent';
-import { findResumeStepIndex } from '@/src/neuroExam/neuroResults';
-import { formatDuration } from '@/src/time/formatDuration';
-import { MS_PER_MINUTE } from '@/src/time/timestamp';
+import { findResumeStepIndex, formatResultAge } from '@/src/neuroExam/neuroResults';
 
 import { CitedStatements } from './CitedStatements';
 import { FindingsCard } from './FindingsCard';
@@ -34,11 +32,7 @@ export function ExamSummary({ exam, sheet }: { exam: NeuroExam; sheet: ReactNode
 
   return (
     <ScreenLayout
-      eyebrow={
-        resultAgeMs < MS_PER_MINUTE
-          ? 'Checked just now'
-          : `Checked ${formatDuration(resultAgeMs)} ago`
-      }
+      eyebrow={`Checked ${formatResultAge(resultAgeMs)}`}
       title="Neuro exam results"
       sheet={sheet}
       footer={

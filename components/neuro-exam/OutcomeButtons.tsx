@@ -6,7 +6,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useIsSettled } from '@/src/hooks/useIsSettled';
-import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import type { NeuroExam } from '@/src/hooks/useNeuroExam';
 import type { NeuroStep } from '@/src/neuroExam/examContent';
 import { NEURO_OUTCOME_LABELS } from '@/src/neuroExam/neuroResults';
@@ -26,7 +25,7 @@ export function OutcomeButtons({ step, onSave, onAbnormal }: OutcomeButtonsProps
   // Without this a double tap on Normal would also record the next step, untested.
   const isSettled = useIsSettled();
   const isLargeText = useIsLargeText();
-  const isSingleRow = useIsShortScreen() && !isLargeText && !step.standingWarning;
+  const isSingleRow = !isLargeText && !step.standingWarning;
   const sharedProps = {
     isDisabled: !isSettled,
     style: [styles.button, isSingleRow && styles.narrowButton],

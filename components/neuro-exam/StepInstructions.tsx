@@ -1,4 +1,4 @@
-// One step's picture, what to do, what to take care over and what is abnormal.
+// One step's picture, what to do and what to take care over.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,12 +12,12 @@ import { spacing } from '@/src/ui/tokens';
 import { CitedStatements, StatementPanel } from './CitedStatements';
 
 export function StepInstructions({ step }: { step: NeuroStep }): ReactElement {
-  const { standingWarning, instructions, cautions, abnormalSigns } = step;
-  const isShortScreen = useIsShortScreen();
+  const { standingWarning, instructions, cautions } = step;
+  const isPictureFirst = !useIsShortScreen() && !standingWarning;
   // A step with several tests is set smaller, so that all of them are in view.
   const hasSeveralTests = instructions.length > 1;
   const picture = (
-    <View style={hasSeveralTests && !isShortScreen && styles.smallPicture}>
+    <View style={(hasSeveralTests || cautions.length > 0) && isPictureFirst && styles.smallPicture}>
       <Illustration imageRef={step.imageRef} />
     </View>
   );
@@ -31,7 +31,7 @@ export function StepInstructions({ step }: { step: NeuroStep }): ReactElement {
           statements={[standingWarning, ...cautions]}
         />
       )}
-      {!isShortScreen && picture}
+      {isPictureFirst && picture}
       <View style={styles.instructions}>
         <AppText variant="eyebrow" color="primary">
           {hasSeveralTests ? `${instructions.length} things to do` : 'Do this'}
@@ -45,8 +45,7 @@ export function StepInstructions({ step }: { step: NeuroStep }): ReactElement {
       {!standingWarning && cautions.length > 0 && (
         <StatementPanel tone="primary" statements={cautions} />
       )}
-      <StatementPanel title="Abnormal if" tone="warning" statements={abnormalSigns} />
-      {isShortScreen && picture}
+      {!isPictureFirst && picture}
     </CardContainer>
   );
 }

@@ -55,7 +55,7 @@ test('before the start, and with no sound', async ({ page }) => {
   await pressControl(page, 'CPR');
   await captureScreen(page, 'cpr-ready');
 
-  await page.getByText('After CPR').scrollIntoViewIfNeeded();
+  await page.getByText('Sending for the AED').scrollIntoViewIfNeeded();
   await captureScreen(page, 'cpr-sources');
 
   await pressControl(page, 'Start CPR');

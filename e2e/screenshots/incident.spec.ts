@@ -9,6 +9,10 @@ import {
   pressControl,
 } from '@/e2e/support/preview';
 
+async function scrollToLastFact(page) {
+  await page.getByText("Doctor's instructions").last().scrollIntoViewIfNeeded();
+}
+
 test('incident, report and history', async ({ page }) => {
   await openPreview(page);
   await pressControl(page, 'Use my location');
@@ -63,6 +67,71 @@ test('incident, report and history', async ({ page }) => {
   await captureScreen(page, 'report-delete');
   await pressControl(page, 'Delete incident');
   await captureScreen(page, 'incident-history-empty');
+});
+
+test('a resuscitated diver, from the collapse to the handover', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-09T14:32:00+02:00' });
+  await openPreview(page, { location: 'granted' });
+  await pressControl(page, /^Not responding/);
+  await pressControl(page, 'No: from the water, or a child');
+  await pressControl(page, 'Adult');
+  await page.clock.fastForward('01:00');
+
+  await pressControl(page, /Radio for help/);
+  await captureScreen(page, 'rescue-radio');
+  await pressControl(page, /^CPR is running/);
+  await pressControl(page, /^Send for the AED/);
+  await captureScreen(page, 'rescue-aed');
+  await pressControl(page, /^CPR is running/);
+  await page.clock.fastForward('02:00');
+  await pressControl(page, 'Shock given');
+  await page.clock.fastForward('02:00');
+  await page.getByRole('button', { name: 'Stop', exact: true }).dblclick();
+  await pressControl(page, /^Open incident/);
+  await pressControl(page, 'Log oxygen start');
+  await pressControl(page, /^Edit casualty/);
+  await pressControl(page, 'Yes', 'radio');
+  await enterText(page, 'Name or description', 'Blue wetsuit');
+  await pressControl(page, 'Done');
+
+  await page.clock.fastForward('05:00');
+  await pressControl(page, /^Call for help/);
+  await pressControl(page, /^Say this on the call/);
+  await pressControl(page, /Add your number/);
+  await enterText(page, 'Your phone number', '+44 7700 900123');
+  await pressControl(page, 'Save');
+  await pressControl(page, /Add symptoms/);
+  await pressControl(page, 'Weakness', 'checkbox');
+  await pressControl(page, 'Save');
+  await pressControl(page, /^It began/);
+  await pressControl(page, '10 min ago');
+  await pressControl(page, /Add depth and time/);
+  await enterText(page, 'Deepest point', '28');
+  await enterText(page, 'Time underwater', '46');
+  await pressControl(page, 'Save');
+  await pressControl(page, /Add gas/);
+  await pressControl(page, 'Air', 'radio');
+  await enterText(page, 'Doctor said', 'Keep on oxygen, head for port');
+  await pressControl(page, 'Save');
+  await pressControl(page, 'Back');
+
+  await pressControl(page, 'Start exam');
+  await pressControl(page, 'Test Strength');
+  await pressControl(page, 'Abnormal');
+  await pressControl(page, 'Left leg', 'checkbox');
+  await pressControl(page, 'Save as abnormal');
+  await pressControl(page, 'Back');
+  await page.clock.fastForward('06:00');
+  await captureScreen(page, 'rescue-incident');
+
+  await pressControl(page, 'Report');
+  await captureScreen(page, 'rescue-report');
+  await scrollToLastFact(page);
+  await captureScreen(page, 'rescue-report-care');
+  await pressControl(page, /^Show the doctor/);
+  await captureScreen(page, 'rescue-handover');
+  await scrollToLastFact(page);
+  await captureScreen(page, 'rescue-handover-care');
 });
 
 test('settings and About', async ({ page }) => {

@@ -10,8 +10,9 @@ import {
 import { CprPrompter, type CprSession } from '@/src/cpr/CprPrompter';
 import type { CprPhase } from '@/src/cpr/timeline';
 import { useStore } from '@/src/hooks/useStore';
+import { filterEvents } from '@/src/incident/incident';
 
-import { useIncidentStore } from './IncidentContext';
+import { useIncidentStore, useOpenIncident } from './IncidentContext';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -24,6 +25,13 @@ export function CprSessionProvider({ children }: PropsWithChildren): ReactElemen
     () => new CprPrompter(services, (event) => incidentStore.logEvent(event)),
   );
   useEffect(() => () => prompter.discardSession(), [prompter]);
+
+  // "Different person?" replaces the incident while the beat continues.
+  const incident = useOpenIncident();
+  useEffect(() => {
+    if (!incident || filterEvents(incident, 'cpr_start').length === 0) prompter.logContinuation();
+  }, [incident, prompter]);
+
   return <CprSessionContext value={prompter}>{children}</CprSessionContext>;
 }
 

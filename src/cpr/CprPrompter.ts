@@ -124,6 +124,14 @@ export class CprPrompter {
     this.logEvent({ kind: 'shock' });
   }
 
+  /** Logs the running session to an incident that does not have its start. */
+  logContinuation(): void {
+    const session = this.session.getState();
+    if (!session) return;
+    const elapsedTime = formatStopwatch(this.getNowMs() - session.startedAtMs);
+    this.logEvent({ kind: 'cpr_start', text: `Already running for ${elapsedTime}` });
+  }
+
   stopSession(): void {
     const session = this.session.getState();
     if (!session) return;

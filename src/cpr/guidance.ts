@@ -32,6 +32,11 @@ export const CPR_GUIDANCE = {
     sourceIds: ['ifrc-2025'],
     factKeys: ['cpr-adult.14', 'cpr-child-infant.8'],
   },
+  carryOn: {
+    text: 'Not breathing normally? Carry on with CPR unless the AED or a professional says to pause.',
+    sourceIds: ['ifrc-2025'],
+    factKeys: ['cpr-adult.19'],
+  },
   keepWatching: {
     text: 'If they have revived, keep watching. Breathing can stop again.',
     sourceIds: ['ifrc-2025'],

@@ -1,6 +1,7 @@
 // Wording and interpretation of recorded exam results.
 import type { NeuroResult } from '@/src/incident/incident';
-import type { Timestamp } from '@/src/time/timestamp';
+import { formatDuration } from '@/src/time/formatDuration';
+import { MS_PER_MINUTE, type Timestamp } from '@/src/time/timestamp';
 
 import { getNeuroStepTitle, NEURO_STEPS, type NeuroStep } from './examContent';
 
@@ -30,6 +31,10 @@ export const NEURO_OUTCOME_LABELS: Record<NeuroOutcome, string> = {
 export function formatNeuroResult({ stepKey, result, note }: NeuroResult): string {
   const headline = `${getNeuroStepTitle(stepKey)}: ${NEURO_OUTCOME_LABELS[result].toLowerCase()}`;
   return note ? `${headline}. ${note}` : headline;
+}
+
+export function formatResultAge(ageMs: number): string {
+  return ageMs < MS_PER_MINUTE ? 'Just now' : `${formatDuration(ageMs)} ago`;
 }
 
 /** Joins the selected chips and the typed text into one note, or null if there is neither. */

@@ -26,7 +26,7 @@ import { listEvacuationFacts } from './facts';
 import { formatReportTime } from './listCareFacts';
 import { REPORT_MARGIN_PT, REPORT_TEMPLATE } from './reportTemplate';
 
-interface ReportInput {
+export interface ReportInput {
   incident: Incident;
   now: Timestamp;
   depthUnit: DepthUnit;

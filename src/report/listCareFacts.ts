@@ -3,7 +3,7 @@ import { formatTimeOfDay } from '@/src/callScript/spokenTime';
 import { filterEvents, type Incident, listNeuroResults } from '@/src/incident/incident';
 import { listOxygenPeriods } from '@/src/incident/oxygenPeriods';
 import { NEURO_STEPS } from '@/src/neuroExam/examContent';
-import { isExamined, listAbnormalFindings } from '@/src/neuroExam/neuroResults';
+import { countExaminedSteps, listAbnormalFindings } from '@/src/neuroExam/neuroResults';
 import { formatCount } from '@/src/text/formatCount';
 import { formatDuration } from '@/src/time/formatDuration';
 import type { Timestamp } from '@/src/time/timestamp';
@@ -43,7 +43,7 @@ function describeNeuroFindings(incident: Incident): Pick<Fact, 'lines' | 'isAler
   });
   if (lines.length > 0) return { lines, isAlert: true };
 
-  const examinedStepCount = new Set(results.filter(isExamined).map(({ stepKey }) => stepKey)).size;
+  const examinedStepCount = countExaminedSteps(results);
   if (examinedStepCount === 0) return { lines: [] };
   return { lines: [`None found; ${examinedStepCount} of ${NEURO_STEPS.length} checks done`] };
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { pressExamButtons } from '@/__tests__/support/neuroExamActions';
 import {
@@ -19,9 +20,20 @@ function selectStoredResults({ connection }) {
   return connection.execute('SELECT step_key, result, note FROM neuro_results');
 }
 
+// The presets' default fontScale is 2.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+
 it('opens by saying that oxygen and the call come first', async () => {
   await openExam();
   expect(screen.getByText('Oxygen and the call come first')).toBeOnTheScreen();
+});
+
+it('keeps what is abnormal outside the scrolling instructions', async () => {
+  await openExam();
+  await pressControl('Test Strength');
+  const instructions = within(screen.UNSAFE_getAllByType(ScrollView).at(-1));
+  expect(screen.getByText(/A limb drifts down/)).toBeOnTheScreen();
+  expect(instructions.queryByText(/A limb drifts down/)).toBeNull();
 });
 
 it('records nothing for a step that is only viewed', async () => {

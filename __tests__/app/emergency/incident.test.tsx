@@ -62,9 +62,15 @@ describe('the open incident', () => {
     ).toBeVisible();
   });
 
+  it('dials the emergency number from the first task', async () => {
+    await pressControl('Call for help');
+    expect(app.services.dialer.dialedNumbers).toEqual(['112']);
+  });
+
   it('times the oxygen from one tap', async () => {
     await pressControl('Log oxygen start');
-    await advanceTime(65_000);
+    jest.setSystemTime(Date.now() + 64_000);
+    await advanceTime(1000);
     expect(screen.getByText('1:05')).toBeVisible();
   });
 
@@ -87,6 +93,21 @@ describe('the open incident', () => {
     await seedPlan(app, { isActive: true, oxygenLocation: 'Aft locker' });
     await openRoute('Incident');
     expect(screen.getByText('Aft locker')).toBeVisible();
+  });
+
+  it('prefers the active plan to the one that it started with', async () => {
+    await seedPlan(app, { isActive: true, oxygenLocation: 'Aft locker' });
+    await seedPlan(app, { isActive: true, id: 'plan-2', oxygenLocation: 'Wheelhouse' });
+    await openRoute('Incident');
+    expect(screen.getByText('Wheelhouse')).toBeVisible();
+  });
+
+  it('asks for a note draft to be finished before the report', async () => {
+    await pressControl('Add note');
+    await enterText('Note', 'Half a thought');
+    await pressControl('Dismiss');
+    await pressControl('Report');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
   });
 
   describe('after two idle hours', () => {
@@ -146,6 +167,25 @@ describe('the report', () => {
     await pressControl('Report');
     await pressControl('Show the doctor');
     expect(screen.getByText('From 14:32, no stop recorded')).toHaveStyle({ fontSize: 24 });
+  });
+
+  it('keeps the screen on during the handover', async () => {
+    const { services } = await renderApp();
+    await startIncident();
+    await pressControl('Report');
+    await pressControl('Show the doctor');
+    expect(services.keepAwake.isScreenKeptOn()).toBe(true);
+  });
+
+  it('does not offer deletion when unsaved text keeps it open after Close', async () => {
+    const { connection } = await renderApp();
+    await startIncident();
+    await openRoute('CallScript');
+    await enterText('Doctor said', 'Half a thought');
+    const [{ id }] = await connection.execute('SELECT id FROM incidents');
+    await openRoute('Report', { incidentId: id });
+    await closeIncident();
+    expect(screen.queryByText('Delete this incident?')).toBeNull();
   });
 
   it('includes unsaved events in the PDF', async () => {

@@ -1,5 +1,4 @@
-// One line under the counter: the swap cue when due, else the latest shock, else the AED reminder.
-import { useNavigation } from '@react-navigation/native';
+// The lines that come and go under the counter: the swap cue and the latest shock.
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,43 +8,33 @@ import { TextLink } from '@/components/ui/TextLink';
 import { useCprPrompter } from '@/src/context/CprSessionContext';
 import { useIncidentStore, useOpenIncident } from '@/src/context/IncidentContext';
 import { SWAP_CUE } from '@/src/cpr/cues';
-import { CPR_GUIDANCE } from '@/src/cpr/guidance';
 import { usePalette } from '@/src/hooks/usePalette';
 import { useStore } from '@/src/hooks/useStore';
 import { filterEvents } from '@/src/incident/incident';
 import { formatClockTime } from '@/src/time/timestamp';
 import { radius, spacing, type Tone, touchTarget } from '@/src/ui/tokens';
 
-export function CprReminder(): ReactElement {
-  const navigation = useNavigation();
+export function SwapReminder(): ReactElement | null {
+  const isSwapDue = useStore(useCprPrompter().isSwapDue);
+  return isSwapDue ? <ReminderLine icon="swap-horizontal" tone="warning" text={SWAP_CUE} /> : null;
+}
+
+export function ShockReminder(): ReactElement | null {
   const incidentStore = useIncidentStore();
   const incident = useOpenIncident();
-  const isSwapDue = useStore(useCprPrompter().isSwapDue);
-  if (isSwapDue) return <ReminderLine icon="swap-horizontal" tone="warning" text={SWAP_CUE} />;
-
   const shocks = incident ? filterEvents(incident, 'shock') : [];
   const latestShock = shocks.at(-1);
-  if (latestShock) {
-    return (
-      <ReminderLine
-        icon="flash"
-        tone="primary"
-        text={`Shock ${shocks.length} logged at ${formatClockTime(latestShock.at)}`}
-      >
-        <TextLink
-          label="Undo"
-          accessibilityLabel="Undo shock"
-          onPress={() => incidentStore.removeEvent(latestShock.id)}
-        />
-      </ReminderLine>
-    );
-  }
+  if (!latestShock) return null;
   return (
-    <ReminderLine icon="flash" tone="primary" text={CPR_GUIDANCE.fetchAed.text}>
+    <ReminderLine
+      icon="checkmark-circle"
+      tone="success"
+      text={`Shock ${shocks.length} logged at ${formatClockTime(latestShock.at)}`}
+    >
       <TextLink
-        label="How to use"
-        accessibilityLabel="How to use an AED"
-        onPress={() => navigation.navigate('Card', { cardKey: 'aed' })}
+        label="Undo"
+        accessibilityLabel="Undo shock"
+        onPress={() => incidentStore.removeEvent(latestShock.id)}
       />
     </ReminderLine>
   );
