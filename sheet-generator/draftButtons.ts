@@ -18,7 +18,7 @@ export function showDraftButtons(
         .addEventListener('click', () => onSelect(draftIndex));
     }
     const button = list.children[draftIndex];
-    showLiveText(button, siteOrVessel.trim() || 'New sheet');
+    showLiveText(button, siteOrVessel.trim() || `Sheet ${draftIndex + 1}`);
     button.setAttribute('aria-pressed', String(draftIndex === selectedIndex));
   });
 }

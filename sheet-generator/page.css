@@ -231,36 +231,37 @@
     background: var(--primary-fill);
     color: var(--on-fill);
   }
-  button.link {
-    min-height: 48px;
-    padding: 0;
-    border: 0;
-    background: none;
-    color: var(--primary-text);
-    font-size: 0.875rem;
-  }
   .drafts {
     display: flex;
     flex-wrap: wrap;
     gap: 8px;
     margin-top: 20px;
   }
-  .drafts .link {
-    padding: 0 8px;
-  }
   #drafts {
     display: contents;
   }
-  #drafts button {
+  .drafts button,
+  .suggestion {
     min-height: 48px;
-    border-radius: 24px;
+    padding: 0 14px;
+    border-radius: var(--icon-radius);
     font-size: 0.875rem;
     overflow-wrap: anywhere;
   }
-  #drafts [aria-pressed='true'] {
-    border-color: var(--primary-fill);
-    background: var(--primary-fill);
-    color: var(--on-fill);
+  .drafts [aria-pressed='true'] {
+    border-color: currentColor;
+    background: var(--primary-tint);
+    box-shadow: inset 0 0 0 1px;
+    color: var(--primary-text);
+  }
+  #add-draft {
+    border-style: dashed;
+    background: none;
+    color: var(--primary-text);
+  }
+  .suggestion {
+    margin-top: 8px;
+    color: var(--primary-text);
   }
   button:hover {
     opacity: 0.9;

@@ -1,5 +1,5 @@
 // The words to say by phone or by radio, filled in from the open incident.
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
 import { CasualtyHeader } from '@/components/call-script/CasualtyHeader';
@@ -23,9 +23,6 @@ export function CallScriptScreen({ navigation, route }: ScreenProps<'CallScript'
   const [openSheet, setOpenSheet] = useState<ScriptField | 'newCasualty' | null>(null);
   const [noteText, setNoteText] = useState('');
   const { discardSheet } = useDiscardGuard(noteText.trim() !== '');
-
-  // A swipe back would lose what is being typed in a sheet.
-  useEffect(() => navigation.setOptions({ gestureEnabled: !openSheet }), [navigation, openSheet]);
 
   function renderSheet(): ReactNode {
     const closeSheet = (): void => setOpenSheet(null);

@@ -2,6 +2,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { spacing } from '@/src/ui/tokens';
 
 import { CompactCallButtons } from './CompactCallButtons';
@@ -14,10 +16,13 @@ export const CallBar = memo(function CallBar({
 }: {
   isFullSize: boolean;
 }): ReactElement {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // On a short screen, the field being typed in needs the room of the lines under the buttons.
+  const showsRegion = !useIsShortScreen() || !isKeyboardVisible;
   return (
     <View style={styles.bar}>
-      {isFullSize ? <FullCallButtons /> : <CompactCallButtons />}
-      <RegionSuggestionRow isFullSize={isFullSize} />
+      {isFullSize ? <FullCallButtons /> : <CompactCallButtons showsOrigin={showsRegion} />}
+      {showsRegion && <RegionSuggestionRow isFullSize={isFullSize} />}
       <DialFailurePanel />
     </View>
   );

@@ -21,7 +21,7 @@ import { useBarMetrics } from './useBarMetrics';
 
 const CAVEAT_TEXTS = { unconfirmed: 'unconfirmed', missing: 'may not work' };
 
-export function CompactCallButtons(): ReactElement {
+export function CompactCallButtons({ showsOrigin }: { showsOrigin: boolean }): ReactElement {
   const { callNumbers } = useCallNumbers();
   const { localNumberCaveat } = callNumbers;
   return (
@@ -33,7 +33,7 @@ export function CompactCallButtons(): ReactElement {
         />
         <CompactCallButton target={getHotlineTarget(callNumbers)} />
       </View>
-      <OriginLine />
+      {showsOrigin && <OriginLine />}
     </View>
   );
 }

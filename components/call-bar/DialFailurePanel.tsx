@@ -49,6 +49,7 @@ export function DialFailurePanel(): ReactElement | null {
 const useStyles = createThemedStyles((palette) => ({
   panel: {
     gap: spacing.xxs,
+    marginBottom: spacing.xs,
     paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
     borderWidth: 2,

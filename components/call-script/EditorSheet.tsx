@@ -1,5 +1,6 @@
 // A sheet with Cancel and Save. Only Cancel discards: a stray tap outside the sheet saves.
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -19,6 +20,13 @@ export function EditorSheet({
   onClose,
   children,
 }: PropsWithChildren<EditorSheetProps>): ReactElement {
+  const navigation = useNavigation();
+  // A swipe back on iOS would leave the screen and lose what is being typed.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
   const finishEditing = isDirty ? onSave : onClose;
   return (
     <Sheet

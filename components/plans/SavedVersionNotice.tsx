@@ -22,7 +22,7 @@ export function SavedVersionNotice({
   const sentences = [
     `Yours is dated ${formatRevisionDate(savedPlan.updatedAt)}.`,
     sheetPlan.updatedAt && `The sheet is dated ${formatRevisionDate(sheetPlan.updatedAt)}.`,
-    isActive && 'It is in use, so replacing it updates the call buttons.',
+    isActive && 'Replacing yours updates the call buttons.',
   ];
   return (
     <Notice

@@ -93,8 +93,8 @@ export function usePositionCheck(): ReadinessCheck {
 
   if (accessProblem) {
     const message =
-      access === 'servicesOff'
-        ? 'Location is switched off on this phone.'
+      access === 'blocked' || access === 'servicesOff'
+        ? `${accessProblem.title} in the phone’s settings.`
         : 'Allow it now, so nothing asks in an emergency.';
     return createPendingCheck(message, accessProblem.action);
   }

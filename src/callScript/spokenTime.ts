@@ -7,6 +7,9 @@ import {
   type Timestamp,
 } from '@/src/time/timestamp';
 
+// Just after midnight, the date of a recent time would only lengthen the sentence.
+const MAX_UNDATED_AGE_MS = 6 * 60 * MS_PER_MINUTE;
+
 export function formatSpokenDuration(durationMs: number): string {
   const totalMinutes = Math.floor(durationMs / MS_PER_MINUTE);
   const hours = Math.floor(totalMinutes / 60);
@@ -27,5 +30,10 @@ export function formatTimeOfDay(epochMs: number, reference: Timestamp): string {
 
 /** Includes the elapsed time, because a hotline doctor is often in another time zone. */
 export function formatSpokenTime(epochMs: number, now: Timestamp): string {
-  return `${formatTimeOfDay(epochMs, now)}, ${formatSpokenDuration(now.epochMs - epochMs)} ago`;
+  const elapsedMs = now.epochMs - epochMs;
+  const time =
+    elapsedMs < MAX_UNDATED_AGE_MS
+      ? formatClockTime({ ...now, epochMs })
+      : formatTimeOfDay(epochMs, now);
+  return `${time}, ${formatSpokenDuration(elapsedMs)} ago`;
 }

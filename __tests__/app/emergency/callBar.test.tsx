@@ -1,6 +1,13 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
-import { enterText, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '@/__tests__/support/renderApp';
 import { seedPlan } from '@/__tests__/support/seedPlan';
 import { App } from '@/app/App';
 import { createStandInServices } from '@/dev/createStandInServices';
@@ -135,6 +142,25 @@ describe('region', () => {
     await pressControl(/^Other numbers/);
 
     expect(getButton('Call sea rescue, 191')).toBeOnTheScreen();
+  });
+});
+
+describe('short screen', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('keeps only the call buttons while the keyboard is open', async () => {
+    await renderApp({ scenarios: IN_EGYPT });
+    await pressControl('Call script');
+
+    act(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 308, height: 260 } }),
+    );
+    await advanceTime(0);
+
+    expect(getButton('Call local emergency, 123')).toBeOnTheScreen();
+    expect(screen.queryByText('Egypt · from your location')).toBeNull();
   });
 });
 
