@@ -9,6 +9,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import type { DownloadOutcome } from '@/src/diveImport/downloadDives';
 import type { ImportedDive, ImportReport } from '@/src/diveImport/importReport';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsSettled } from '@/src/hooks/useIsSettled';
 import { formatCount } from '@/src/text/formatCount';
 
 import { DoneButton } from './DoneButton';
@@ -36,9 +37,12 @@ export function ImportResult({
   onUndo,
 }: ImportResultProps): ReactElement {
   const [undoResult, setUndoResult] = useState<'succeeded' | 'failed' | null>(null);
+  // Undo appears where Stop or Import was just pressed.
+  const isSettled = useIsSettled();
   const { importedDives } = report;
-  if (undoResult === 'succeeded')
+  if (undoResult === 'succeeded') {
     return <UndoneImport heading={heading} diveCount={importedDives.length} />;
+  }
 
   const undoImport = (): Promise<void> =>
     onUndo(importedDives).then(
@@ -55,6 +59,7 @@ export function ImportResult({
             accessibilityLabel="Undo import"
             icon="arrow-undo"
             appearance="outline"
+            isDisabled={!isSettled}
             onPress={undoImport}
           />
         )}

@@ -25,6 +25,9 @@ async function captureState(page, expectedText, name) {
     .filter({ visible: true })
     .first()
     .waitFor({ timeout: 120_000 });
+  await page
+    .getByRole('button', { name: 'Undo import', disabled: true })
+    .waitFor({ state: 'detached' });
   await captureScreen(page, name);
 }
 

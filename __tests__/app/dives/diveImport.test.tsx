@@ -282,6 +282,13 @@ describe('Bluetooth import', () => {
       expect(screen.getByText('2 imported, 6 missing')).toBeOnTheScreen();
     });
 
+    it('does not let a double tap on Stop reach Undo', async () => {
+      const app = await startDownload();
+      await pressAndWait('Stop', 200);
+      await pressAndWait('Undo import');
+      expect(await app.listStoredDives()).toHaveLength(2);
+    });
+
     it('keeps the completed dives and fetches no more on Back', async () => {
       const app = await startDownload();
       await pressAndWait('Back', DOWNLOAD_TIME_MS);
