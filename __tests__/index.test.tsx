@@ -16,6 +16,7 @@ jest.mock('expo', () => {
 });
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: () => new Promise(() => undefined),
 }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: () => new Promise(() => undefined) }));

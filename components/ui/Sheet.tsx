@@ -83,6 +83,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingTop: spacing.md,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
+    boxShadow: `0 -1px 0 ${palette.controlBorder}`,
     backgroundColor: palette.page,
   },
   titleRow: {

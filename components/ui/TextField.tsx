@@ -91,7 +91,12 @@ export function TextField({
 
 const useStyles = createThemedStyles((palette) => ({
   field: { gap: spacing.xs },
-  labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   box: {
     minHeight: touchTarget.emergency,
     flexDirection: 'row',

@@ -30,7 +30,7 @@ export function TextLink({
       style={styles.link}
     >
       {icon && <Icon name={icon} size="small" color={tone} />}
-      <AppText variant="label" color={tone}>
+      <AppText variant="label" color={tone} maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </PressTarget>
