@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createTestDatabaseDriver } from '@/__tests__/support/createTestDatabaseDriver';
@@ -7,6 +7,15 @@ import { addNote, listTimelineEntries, startIncident } from '@/__tests__/support
 import { advanceTime, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
 import { OPEN_TIMEOUT_MS } from '@/src/storage/openConnection';
 import { RETRY_INTERVAL_MS } from '@/src/storage/WriteQueue';
+
+it('does not mark an entry as unsaved while its write is in progress', async () => {
+  await renderApp();
+  await startIncident();
+  fireEvent.press(screen.getByRole('button', { name: 'Log oxygen start' }));
+  const entriesDuringWrite = listTimelineEntries();
+  await advanceTime(0);
+  expect(entriesDuringWrite).toEqual(['14:32, Oxygen started']);
+});
 
 describe('with storage full', () => {
   let app;

@@ -21,11 +21,15 @@ export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactElement
 
   const { startedAt } = incident;
   const { casualty, care } = buildSummary(incident, depthUnit);
+  // Only one group fits the screen, and CPR or an abnormal finding is what the doctor needs first.
+  const hasAlert = care.facts.some(({ isAlert, lines }) => isAlert && lines.length > 0);
+  const groups = hasAlert ? [care, casualty] : [casualty, care];
   return (
     <ScreenLayout eyebrow="Handover" title={getCasualtyName(incident)}>
       <AppText color="secondaryText">{`Started ${formatTimeAndDate(startedAt)}. All times are ${formatUtcOffset(startedAt.utcOffsetMinutes)}.`}</AppText>
-      <FactCard group={casualty} isEnlarged />
-      <FactCard group={care} isEnlarged />
+      {groups.map((group) => (
+        <FactCard key={group.title} group={group} isEnlarged />
+      ))}
     </ScreenLayout>
   );
 }

@@ -17,6 +17,7 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { countMissingDetails } from '@/src/callScript/countMissingDetails';
 import { useIncident } from '@/src/context/IncidentContext';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { useReportExport } from '@/src/hooks/useReportExport';
 import { getCasualtyName } from '@/src/incident/describeIncident';
 import type { Incident } from '@/src/incident/incident';
@@ -31,6 +32,8 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
 function IncidentReport({ incident }: { incident: Incident }): ReactElement {
   const navigation = useNavigation();
   const depthUnit = useDepthUnit();
+  // On a small phone the icon would wrap the footer onto two rows.
+  const shareIcon = useIsShortScreen() ? undefined : 'share-outline';
   const { sharePdf, failure } = useReportExport(incident);
   const [sheetName, setSheetName] = useState<'close' | 'delete' | null>(null);
 
@@ -56,7 +59,7 @@ function IncidentReport({ incident }: { incident: Incident }): ReactElement {
               appearance="outline"
               onPress={() => setSheetName(incident.closedAt ? 'delete' : 'close')}
             />
-            <ActionButton label="Share PDF" icon="share-outline" onPress={sharePdf} />
+            <ActionButton label="Share PDF" icon={shareIcon} onPress={sharePdf} />
           </ButtonRow>
         </>
       }

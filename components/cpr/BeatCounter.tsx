@@ -20,7 +20,7 @@ import { radius } from '@/src/ui/tokens';
 
 import { TickRing } from './TickRing';
 
-const MIN_DIAMETER = 204;
+const MIN_DIAMETER = 192;
 const MAX_DIAMETER = 300;
 /** The height that the rest of the screen needs in order not to scroll. */
 const RESERVED_HEIGHT = 610;

@@ -6,11 +6,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TextLink } from '@/components/ui/TextLink';
 import { useCprPrompter } from '@/src/context/CprSessionContext';
-import { useIncidentStore, useOpenIncident } from '@/src/context/IncidentContext';
+import { useIncidentStore } from '@/src/context/IncidentContext';
 import { SWAP_CUE } from '@/src/cpr/cues';
+import { useCasualtyShocks } from '@/src/hooks/useCasualtyShocks';
 import { usePalette } from '@/src/hooks/usePalette';
 import { useStore } from '@/src/hooks/useStore';
-import { filterEvents } from '@/src/incident/incident';
 import { formatClockTime } from '@/src/time/timestamp';
 import { radius, spacing, type Tone, touchTarget } from '@/src/ui/tokens';
 
@@ -21,8 +21,7 @@ export function SwapReminder(): ReactElement | null {
 
 export function ShockReminder(): ReactElement | null {
   const incidentStore = useIncidentStore();
-  const incident = useOpenIncident();
-  const shocks = incident ? filterEvents(incident, 'shock') : [];
+  const shocks = useCasualtyShocks();
   const latestShock = shocks.at(-1);
   if (!latestShock) return null;
   return (

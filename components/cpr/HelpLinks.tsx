@@ -7,16 +7,18 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { TileGrid } from '@/components/ui/TileGrid';
+import { useCasualtyShocks } from '@/src/hooks/useCasualtyShocks';
 import { createThemedStyles } from '@/src/hooks/usePalette';
 import { radius, spacing } from '@/src/ui/tokens';
 
 export function HelpLinks(): ReactElement {
   const navigation = useNavigation();
+  const isAedInUse = useCasualtyShocks().length > 0;
   return (
     <TileGrid columnCount={2}>
       <HelpLink
         icon="flash"
-        reminder="Send for the AED"
+        reminder={isAedInUse ? 'Follow the AED' : 'Send for the AED'}
         action="How to use it"
         onPress={() => navigation.navigate('Card', { cardKey: 'aed' })}
       />

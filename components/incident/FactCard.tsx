@@ -37,7 +37,7 @@ export function FactCard({
             {NOT_RECORDED}
           </AppText>
           <AppText variant={isEnlarged ? 'bodyLarge' : 'caption'} color="secondaryText">
-            {missingLabels.join(' · ')}
+            {missingLabels.join('\u00A0· ')}
           </AppText>
         </View>
       )}

@@ -42,6 +42,7 @@ test('from "Not responding?" to the end of CPR', async ({ page }) => {
   await captureScreen(page, 'cpr-confirm-stop');
   await page.clock.fastForward(5000);
   await page.getByRole('button', { name: 'Stop', exact: true }).dblclick();
+  await page.clock.runFor(500);
   await captureScreen(page, 'cpr-stopped');
 });
 

@@ -9,10 +9,6 @@ import {
   pressControl,
 } from '@/e2e/support/preview';
 
-async function scrollToLastFact(page) {
-  await page.getByText("Doctor's instructions").last().scrollIntoViewIfNeeded();
-}
-
 test('incident, report and history', async ({ page }) => {
   await openPreview(page);
   await pressControl(page, 'Use my location');
@@ -44,6 +40,7 @@ test('incident, report and history', async ({ page }) => {
   await captureScreen(page, 'incident-storage-full');
   await changeScenario(page, 'storage', 'works');
   await pressControl(page, 'Retry saving');
+  await page.getByText('Phone storage is full').waitFor({ state: 'hidden' });
 
   await pressControl(page, 'Report');
   await captureScreen(page, 'report-open');
@@ -126,12 +123,12 @@ test('a resuscitated diver, from the collapse to the handover', async ({ page })
 
   await pressControl(page, 'Report');
   await captureScreen(page, 'rescue-report');
-  await scrollToLastFact(page);
+  await page.getByText("Doctor's instructions").scrollIntoViewIfNeeded();
   await captureScreen(page, 'rescue-report-care');
   await pressControl(page, /^Show the doctor/);
   await captureScreen(page, 'rescue-handover');
-  await scrollToLastFact(page);
-  await captureScreen(page, 'rescue-handover-care');
+  await page.getByText('Callback number').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'rescue-handover-casualty');
 });
 
 test('settings and About', async ({ page }) => {

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { closeIncident } from '@/__tests__/support/incidentSteps';
 import { advanceTime, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
 import { BeatCounter } from '@/components/cpr/BeatCounter';
+import { IDLE_LIMIT_MS } from '@/src/incident/findIdleGap';
 
 const BEAT_INTERVAL_MS = 546;
 const COMPRESSIONS_DURATION_MS = 30 * BEAT_INTERVAL_MS;
@@ -275,6 +276,16 @@ describe('Shock given', () => {
     await pressControl('Start CPR');
     await pressControl('Shock given');
     expect(await listEventKinds(app)).toEqual(['cpr_start']);
+  });
+
+  it('counts from 1 after an idle gap', async () => {
+    const app = await startPrompter();
+    await pressControl('Shock given');
+    jest.setSystemTime(Date.now() + IDLE_LIMIT_MS);
+    await app.restartApp();
+    await answerBreathingQuestion('No: an adult collapsed');
+    await pressControl('Shock given');
+    expect(screen.getByText('Shock 1 logged at 16:32')).toBeOnTheScreen();
   });
 
   it('can be undone', async () => {

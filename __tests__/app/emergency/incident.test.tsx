@@ -169,6 +169,17 @@ describe('the report', () => {
     expect(screen.getByText('From 14:32, no stop recorded')).toHaveStyle({ fontSize: 24 });
   });
 
+  it('leads the handover with the care given after CPR', async () => {
+    await renderApp();
+    await openRoute('Cpr');
+    await pressControl('Start CPR');
+    await openRoute('Incident');
+    await pressControl('Report');
+    await pressControl('Show the doctor');
+    const [firstGroupTitle] = screen.getAllByText(/^(Casualty|First aid and findings)$/);
+    expect(firstGroupTitle).toHaveTextContent('First aid and findings');
+  });
+
   it('keeps the screen on during the handover', async () => {
     const { services } = await renderApp();
     await startIncident();
