@@ -1,11 +1,11 @@
 // Drives the neuro exam, whose buttons ignore presses for a moment after each change of step.
-import { advanceTime, pressControl } from './renderApp';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/ui/tokens';
 
-const DOUBLE_TAP_GUARD_MS = 500;
+import { advanceTime, pressControl } from './renderApp';
 
 export async function pressExamButtons(...names) {
   for (const name of names) {
-    await advanceTime(DOUBLE_TAP_GUARD_MS);
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
     await pressControl(name);
   }
 }

@@ -19,8 +19,8 @@ import {
   getStepIndex,
 } from '@/src/cards/steps';
 import { useIncidentStore } from '@/src/context/IncidentContext';
-import { useServices } from '@/src/context/ServicesContext';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useKeepAwakeOnFocus } from '@/src/hooks/useKeepAwakeOnFocus';
 import { useReadAloud } from '@/src/hooks/useReadAloud';
 
 import { switchCardView } from './switchCardView';
@@ -32,12 +32,11 @@ export function CardScreen({ navigation, route }: ScreenProps<'Card'>): ReactEle
   const isLastStep = stepIndex === card.steps.length - 1;
   const position = formatStepPosition(card, stepIndex);
 
-  const { keepAwake } = useServices();
   const incidentStore = useIncidentStore();
   const [readAloudStatus, toggleReadAloud] = useReadAloud(formatStepSpeech(card, stepIndex));
   useAnnouncement(readAloudStatus === 'on' ? null : `${position}. ${step.text}`);
   // The rescuer's hands are busy, so the screen must not lock.
-  useFocusEffect(useCallback(() => keepAwake.acquireLock(), [keepAwake]));
+  useKeepAwakeOnFocus();
 
   const [isFinished, setIsFinished] = useState(false);
   useFocusEffect(useCallback(() => () => setIsFinished(false), []));

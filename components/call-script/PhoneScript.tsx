@@ -29,7 +29,11 @@ export function PhoneScript({ input, onEdit }: PhoneScriptProps): ReactElement {
         <>
           <NavigationRow
             title="Their recent dives"
-            subtitle="Attach them from a log or dive computer"
+            subtitle={
+              input.incident.details.lastDive?.attachedDive
+                ? 'Attached. Open to read them out'
+                : 'Attach them from a log or dive computer'
+            }
             icon="analytics"
             onPress={() => navigation.navigate('IncidentDives', { incidentId })}
           />

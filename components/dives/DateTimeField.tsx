@@ -1,8 +1,9 @@
 // A labelled wall-clock time that is chosen with the system's date and time picker.
 import { type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { FieldFrame, useFieldStyles } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { useServices } from '@/src/context/ServicesContext';
@@ -13,9 +14,6 @@ import {
   convertWallClockToDate,
   getWallClockDate,
 } from '@/src/dives/wallClock';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { createThemedStyles } from '@/src/hooks/usePalette';
-import { radius, spacing, touchTarget } from '@/src/ui/tokens';
 
 interface DateTimeFieldProps {
   label: string;
@@ -34,7 +32,7 @@ export function DateTimeField({
   initialDate,
   error,
 }: DateTimeFieldProps): ReactElement {
-  const styles = useStyles();
+  const styles = useFieldStyles();
   const { clock, DateTimePicker } = useServices();
   // Held in state because Android reopens its dialog whenever this Date changes.
   const [pickerValue, setPickerValue] = useState(getPickerValue);
@@ -42,7 +40,6 @@ export function DateTimeField({
   const text = value
     ? `${formatDiveDate(value)}, ${formatDiveTime(value)}`
     : 'Choose date and time';
-  useAnnouncement(error ?? null);
 
   function getPickerValue(): Date {
     const now = convertTimestampToWallClock(clock.getTimestamp());
@@ -63,8 +60,7 @@ export function DateTimeField({
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label">{label}</AppText>
+    <FieldFrame label={label} error={error}>
       <PressTarget
         accessibilityLabel={`${label}, ${text}`}
         onPress={openPicker}
@@ -73,11 +69,6 @@ export function DateTimeField({
         <Icon name="calendar-outline" color="primary" />
         <AppText color={value ? 'text' : 'secondaryText'}>{text}</AppText>
       </PressTarget>
-      {error ? (
-        <AppText variant="caption" color="emergency">
-          {error}
-        </AppText>
-      ) : null}
       <DateTimePicker
         mode="datetime"
         isVisible={isPickerVisible}
@@ -85,22 +76,6 @@ export function DateTimeField({
         onConfirm={confirmTime}
         onCancel={() => setIsPickerVisible(false)}
       />
-    </View>
+    </FieldFrame>
   );
 }
-
-const useStyles = createThemedStyles((palette) => ({
-  field: { gap: spacing.xs },
-  box: {
-    minHeight: touchTarget.emergency,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: palette.controlBorder,
-    backgroundColor: palette.surface,
-  },
-  invalidBox: { borderColor: palette.emergency.text },
-}));

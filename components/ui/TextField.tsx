@@ -1,22 +1,15 @@
-// A labelled text input with its hint or error directly under it.
+// A text input in a FieldFrame.
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { createThemedStyles, usePalette } from '@/src/hooks/usePalette';
-import { radius, spacing, touchTarget, typography } from '@/src/ui/tokens';
+import { usePalette } from '@/src/hooks/usePalette';
+import { spacing, typography } from '@/src/ui/tokens';
 
 import { AppText } from './AppText';
+import { FieldFrame, type FieldFrameProps, useFieldStyles } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
-  label: string;
-  /** For a field whose placeholder or surroundings already name it. */
-  isLabelHidden?: boolean;
-  /** Shown at the end of the label's line: "Optional", "12 / 40". */
-  labelNote?: string;
-  hint?: string;
-  error?: string;
+interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** Shown inside the field after the text: a unit or a button. */
   suffix?: string | ReactElement;
@@ -35,27 +28,19 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const styles = useStyles();
+  const { box, focusedBox, invalidBox } = useFieldStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error ?? null);
-  const footnote = error ?? hint;
 
   return (
-    <View style={styles.field}>
-      {!isLabelHidden && (
-        <View style={styles.labelRow}>
-          <AppText variant="label">{label}</AppText>
-          {labelNote ? (
-            <AppText variant="caption" color="secondaryText" isTabular>
-              {labelNote}
-            </AppText>
-          ) : null}
-        </View>
-      )}
-      <View
-        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
-      >
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      labelNote={labelNote}
+      hint={hint}
+      error={error}
+    >
+      <View style={[box, isFocused && focusedBox, Boolean(error) && invalidBox]}>
         {icon && <Icon name={icon} color="secondaryText" />}
         <TextInput
           accessibilityLabel={label}
@@ -70,7 +55,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            { color: palette.text },
+            inputProps.multiline && styles.multilineInput,
+          ]}
         />
         {typeof suffix === 'string' ? (
           <AppText color="secondaryText" style={styles.unit}>
@@ -80,39 +69,11 @@ export function TextField({
           suffix
         )}
       </View>
-      {footnote ? (
-        <AppText variant="caption" color={error ? 'emergency' : 'secondaryText'}>
-          {footnote}
-        </AppText>
-      ) : null}
-    </View>
+    </FieldFrame>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  field: { gap: spacing.xs },
-  labelRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  box: {
-    minHeight: touchTarget.emergency,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: palette.controlBorder,
-    backgroundColor: palette.surface,
-  },
-  focusedBox: {
-    borderColor: palette.primary.text,
-    boxShadow: `0 0 0 1px ${palette.primary.border}`,
-  },
-  invalidBox: { borderColor: palette.emergency.text },
+const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
@@ -121,11 +82,10 @@ const useStyles = createThemedStyles((palette) => ({
     // The box draws the focus ring.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    color: palette.text,
     // A line height would misalign single-line text on iOS.
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
   },
   multilineInput: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
   unit: { flexShrink: 0 },
-}));
+});

@@ -1,7 +1,7 @@
 // The sentences that report what the incident's timeline says has been done and found.
 import { filterEvents, type Incident, listNeuroResults } from '@/src/incident/incident';
 import { calculateOxygenDurationMs, listOxygenPeriods } from '@/src/incident/oxygenPeriods';
-import { isExamined, listAbnormalFindings } from '@/src/neuroExam/neuroResults';
+import { countExaminedSteps, listAbnormalFindings } from '@/src/neuroExam/neuroResults';
 import { formatCount } from '@/src/text/formatCount';
 import type { Timestamp } from '@/src/time/timestamp';
 
@@ -54,7 +54,7 @@ export function buildNeuroLines(incident: Incident, now: Timestamp): ScriptLine[
     }));
   }
 
-  const stepCount = new Set(results.filter(isExamined).map(({ stepKey }) => stepKey)).size;
+  const stepCount = countExaminedSteps(results);
   if (stepCount === 0) return [];
   return [
     {

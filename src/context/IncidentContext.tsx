@@ -8,6 +8,7 @@ import {
   useState,
 } from 'react';
 
+import { useCallbackNumber } from '@/src/hooks/useCallbackNumber';
 import { useStore } from '@/src/hooks/useStore';
 import { findOpenIncident, type Incident } from '@/src/incident/incident';
 import { IncidentStore } from '@/src/storage/IncidentStore';
@@ -25,12 +26,18 @@ export function IncidentProvider({ children }: PropsWithChildren): ReactElement 
   const [incidentStore] = useState(() => new IncidentStore(database, writeQueue, services));
   useEffect(() => void incidentStore.loadIncidents(), [incidentStore]);
 
+  // The record takes its own copy of the active plan and of the phone's callback number.
   const activePlan = useActivePlan();
+  const [callbackNumber] = useCallbackNumber();
   const openIncident = useStore(incidentStore.incidents, findOpenIncident);
   useEffect(() => {
-    if (activePlan && openIncident?.plan === null)
-      incidentStore.updateIncident({ plan: activePlan });
-  }, [activePlan, openIncident, incidentStore]);
+    if (!openIncident) return;
+    const { plan, details } = openIncident;
+    if (activePlan && !plan) incidentStore.updateIncident({ plan: activePlan });
+    if (callbackNumber && !details.callbackNumber) {
+      incidentStore.updateIncident({ details: { ...details, callbackNumber } });
+    }
+  }, [activePlan, callbackNumber, openIncident, incidentStore]);
 
   return <IncidentContext value={incidentStore}>{children}</IncidentContext>;
 }

@@ -1,7 +1,7 @@
 // Guards a button that appears under the user's finger from the second half of a double tap.
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_WINDOW_MS = 450;
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/ui/tokens';
 
 /** False from mounting until a double tap would be over. */
 export function useIsSettled(): boolean {

@@ -3,14 +3,9 @@ import type { IncidentChanges } from '@/src/callScript/incidentChanges';
 import { useIncidentStore, useOpenIncident } from '@/src/context/IncidentContext';
 import { useActivePlan } from '@/src/context/PlansContext';
 import { useServices } from '@/src/context/ServicesContext';
-import { type Setting, useSetting } from '@/src/context/SettingsContext';
 import { createIncident, type Incident } from '@/src/incident/incident';
 
-// The callback number belongs to the phone, not to a casualty, so it outlives an incident.
-const CALLBACK_NUMBER_SETTING: Setting<string | undefined> = {
-  key: 'callbackNumber',
-  defaultValue: undefined,
-};
+import { useCallbackNumber } from './useCallbackNumber';
 
 interface ScriptIncident {
   /** With none open, an empty incident that is not stored. */
@@ -23,7 +18,7 @@ export function useScriptIncident(): ScriptIncident {
   const { clock } = useServices();
   const incidentStore = useIncidentStore();
   const plan = useActivePlan();
-  const [callbackNumber, storeCallbackNumber] = useSetting(CALLBACK_NUMBER_SETTING);
+  const [callbackNumber, storeCallbackNumber] = useCallbackNumber();
   const incident = useOpenIncident() ?? createIncident('', clock.getTimestamp());
 
   function saveChanges(changes: IncidentChanges): void {

@@ -109,6 +109,9 @@ export const radius = { small: 8, icon: 14, button: 20, card: 22, hero: 28, pill
 
 export const touchTarget = { minimum: 48, emergency: 56 } as const;
 
+/** A second press within this time is the other half of a double tap. */
+export const DOUBLE_TAP_WINDOW_MS = 500;
+
 export const iconSize = { small: 16, medium: 20, large: 24, hero: 32 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;

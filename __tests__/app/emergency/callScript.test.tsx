@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressControl, renderApp } from '@/__tests__/support/renderApp';
+import { enterText, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
 
 async function openDiverScript() {
   const app = await renderApp({ scenarios: { location: 'granted' } });
@@ -107,6 +107,18 @@ describe('call script', () => {
     await pressControl('Start new');
 
     expect(screen.getByText('Call me back on +44 7700 900123.')).toBeOnTheScreen();
+  });
+
+  it("puts the kept callback number in the next incident's report", async () => {
+    await openDiverScript();
+    await enterDetail('Add your number', 'Your phone number', '+447700900123');
+    await pressControl('Different person?');
+    await pressControl('Start new');
+
+    await openRoute('Incident');
+    await pressControl('Report');
+
+    expect(screen.getByText('+44 7700 900123')).toBeOnTheScreen();
   });
 
   it('keeps the typed location for a different person', async () => {
