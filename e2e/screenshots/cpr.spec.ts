@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { captureScreen, openPreview, pressControl } from '../support/preview';
+import { captureScreen, openPreview, pressControl } from '@/e2e/support/preview';
 
 test('from "Not responding?" to the end of CPR', async ({ page }) => {
   await page.clock.install();

@@ -7,7 +7,8 @@ import {
   openPreview,
   openTab,
   pressControl,
-} from '../support/preview';
+  scrollToText,
+} from '@/e2e/support/preview';
 
 const SAMPLE_DIVES = { 'sample-dives': 'added-at-launch' };
 
@@ -30,16 +31,6 @@ async function openDiveForm(page) {
   await pressControl(page, /^Enter by hand/);
 }
 
-async function scrollToText(page, text) {
-  await page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .evaluate((element) => {
-      element.style.scrollMarginTop = '24px';
-      element.scrollIntoView();
-    });
-}
-
 test('recorded dives', async ({ page }) => {
   await openPreview(page, SAMPLE_DIVES);
   await openTab(page, 'Dives');
@@ -49,7 +40,7 @@ test('recorded dives', async ({ page }) => {
   await pressControl(page, /^Sat 9 Jan 2027/);
   await page.getByText('This day', { exact: true }).waitFor();
   await captureScreen(page, 'dives-day');
-  await scrollToText(page, 'This day');
+  await scrollToText(page, /^This day$/);
   await captureScreen(page, 'dives-day-settings');
   await pressControl(page, /^Gradient factors/);
   await enterText(page, 'GF low', '90');
@@ -65,9 +56,9 @@ test('recorded dives', async ({ page }) => {
   await page.getByRole('slider').click();
   await expect(page.getByText(/^\d+:\d\d · .* · ceiling/)).toBeVisible();
   await captureScreen(page, 'dives-dive');
-  await scrollToText(page, 'Tissues at surfacing');
+  await scrollToText(page, /^Tissues at surfacing$/);
   await captureScreen(page, 'dives-dive-tissues');
-  await scrollToText(page, 'DCS in similar dives');
+  await scrollToText(page, /^DCS in similar dives$/);
   await captureScreen(page, 'dives-dive-dcs');
   await pressControl(page, 'About this figure');
   await captureScreen(page, 'dives-dcs-about');
@@ -81,7 +72,7 @@ test('recorded dives', async ({ page }) => {
   await pressControl(page, /^Dive 1, /);
   await page.getByRole('slider').waitFor();
   await captureScreen(page, 'dives-trimix');
-  await scrollToText(page, 'Tissues at surfacing');
+  await scrollToText(page, /^Tissues at surfacing$/);
   await captureScreen(page, 'dives-trimix-tissues');
   for (let depth = 0; depth < 2; depth++) await pressControl(page, 'Back');
 
@@ -143,7 +134,7 @@ test('manual entry and failures', async ({ page }) => {
   await pressControl(page, 'Save dive');
   await page.getByRole('slider').waitFor();
   await captureScreen(page, 'dives-beyond-limit');
-  await scrollToText(page, 'Tissues at surfacing');
+  await scrollToText(page, /^Tissues at surfacing$/);
   await captureScreen(page, 'dives-beyond-limit-tissues');
 
   await pressControl(page, 'Back');
@@ -180,7 +171,7 @@ test('the casualty’s dives', async ({ page }) => {
   await pressControl(page, 'Confirm time');
   await captureScreen(page, 'dives-incident');
   await pressControl(page, /^Sat 9 Jan, 11:05/);
-  await scrollToText(page, 'Tissues at surfacing');
+  await scrollToText(page, /^Tissues at surfacing$/);
   await captureScreen(page, 'dives-incident-dcs');
 });
 

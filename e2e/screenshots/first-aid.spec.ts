@@ -7,6 +7,7 @@ import {
   openPreview,
   openTab,
   pressControl,
+  scrollToText,
 } from '@/e2e/support/preview';
 
 async function openStep(page, cardTitle, stepNumber) {
@@ -18,14 +19,6 @@ async function openStep(page, cardTitle, stepNumber) {
 async function closeCard(page) {
   await pressControl(page, 'Back');
   await pressControl(page, 'Back');
-}
-
-async function scrollToText(page, text) {
-  await page
-    .getByText(text)
-    .filter({ visible: true })
-    .first()
-    .evaluate((element) => element.scrollIntoView());
 }
 
 test.beforeEach(async ({ page }) => {

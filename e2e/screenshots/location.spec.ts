@@ -7,14 +7,8 @@ import {
   enterText,
   openPreview,
   pressControl,
-} from '../support/preview';
-
-async function scrollToText(page, text) {
-  await page
-    .getByText(text)
-    .first()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
+  scrollToText,
+} from '@/e2e/support/preview';
 
 test('home and numbers', async ({ page }) => {
   await openPreview(page, { dialer: 'fails' });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { captureScreen, openPreview, pressControl } from '../support/preview';
+import { captureScreen, openPreview, pressControl } from '@/e2e/support/preview';
 
 async function captureSettledScreen(page, name) {
   await expect(page.getByRole('button', { disabled: true })).toHaveCount(0);

@@ -3,17 +3,13 @@ import { test } from '@playwright/test';
 
 import {
   captureScreen,
+  captureWithText,
   changeScenario,
   enterText,
   openPreview,
   openTab,
   pressControl,
 } from '@/e2e/support/preview';
-
-async function captureWithText(page, name, text) {
-  await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
 
 test('scanning and using a plan', async ({ page }) => {
   await openPreview(page, { pdf: 'storage-full' });

@@ -44,3 +44,20 @@ export async function captureScreen(page, name) {
     style: '[data-testid="dev-control"], .__expo_fast_refresh { display: none !important; }',
   });
 }
+
+export async function scrollToText(page, text) {
+  await page
+    .getByText(text)
+    .filter({ visible: true })
+    .first()
+    .evaluate((element) => {
+      element.style.scrollMarginTop = '24px';
+      element.scrollIntoView();
+    });
+}
+
+/** Captures the screen once `text` is in view. */
+export async function captureWithText(page, name, text) {
+  await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
