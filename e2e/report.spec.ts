@@ -20,6 +20,7 @@ async function printReport(page, incident) {
     incident,
     now: createSampleTime(30),
     depthUnit: 'metres',
+    attachedDives: [],
     diveSectionHtml: '',
   });
   const pdfPath = test.info().outputPath('report.pdf');

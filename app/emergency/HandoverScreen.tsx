@@ -2,11 +2,13 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { CasualtyDivesRow } from '@/components/incident/CasualtyDivesRow';
 import { FactCard } from '@/components/incident/FactCard';
 import { MissingIncidentScreen } from '@/components/incident/MissingIncidentScreen';
 import { AppText } from '@/components/ui/AppText';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useIncident } from '@/src/context/IncidentContext';
+import { useAttachedDives } from '@/src/hooks/useAttachedDives';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
 import { useKeepAwakeOnFocus } from '@/src/hooks/useKeepAwakeOnFocus';
 import { getCasualtyName } from '@/src/incident/describeIncident';
@@ -16,11 +18,12 @@ import { formatTimeAndDate, formatUtcOffset } from '@/src/time/timestamp';
 export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactElement {
   const incident = useIncident(route.params.incidentId);
   const depthUnit = useDepthUnit();
+  const attachedDives = useAttachedDives(route.params.incidentId);
   useKeepAwakeOnFocus();
   if (!incident) return <MissingIncidentScreen />;
 
   const { startedAt } = incident;
-  const { casualty, care } = buildSummary(incident, depthUnit);
+  const { casualty, care } = buildSummary(incident, depthUnit, attachedDives);
   // Only one group fits the screen, and CPR or an abnormal finding is what the doctor needs first.
   const hasAlert = care.facts.some(({ isAlert, lines }) => isAlert && lines.length > 0);
   const groups = hasAlert ? [care, casualty] : [casualty, care];
@@ -30,6 +33,7 @@ export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactElement
       {groups.map((group) => (
         <FactCard key={group.title} group={group} isEnlarged />
       ))}
+      {attachedDives.length > 0 && <CasualtyDivesRow incidentId={incident.id} />}
     </ScreenLayout>
   );
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { CasualtyDivesRow } from '@/components/incident/CasualtyDivesRow';
 import { CareTiles } from '@/components/incident/CareTiles';
 import { CasualtySheet } from '@/components/incident/CasualtySheet';
 import { CloseIncidentSheet } from '@/components/incident/CloseIncidentSheet';
@@ -99,14 +100,7 @@ function OpenIncident({ incident }: { incident: Incident }): ReactElement {
         subtitle="Name, and diver or not"
         onPress={() => setSheetName('casualty')}
       />
-      {incident.diverInvolved !== false && (
-        <NavigationRow
-          icon="analytics-outline"
-          title="The casualty's dives"
-          subtitle="Add their recent dives to the report"
-          onPress={() => navigation.navigate('IncidentDives', { incidentId })}
-        />
-      )}
+      {incident.diverInvolved !== false && <CasualtyDivesRow incidentId={incidentId} />}
       {/* A closed incident takes no more notes, so an unfinished one comes first. */}
       <ActionButton
         label="Close incident"

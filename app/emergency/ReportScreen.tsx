@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routeTypes';
+import { CasualtyDivesRow } from '@/components/incident/CasualtyDivesRow';
 import { CloseIncidentSheet } from '@/components/incident/CloseIncidentSheet';
 import { DeleteIncidentSheet } from '@/components/incident/DeleteIncidentSheet';
 import { FactCard } from '@/components/incident/FactCard';
@@ -16,6 +17,7 @@ import { PdfFailureNotice } from '@/components/ui/PdfFailureNotice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { countMissingDetails } from '@/src/callScript/countMissingDetails';
 import { useIncident } from '@/src/context/IncidentContext';
+import { useAttachedDives } from '@/src/hooks/useAttachedDives';
 import { useDepthUnit } from '@/src/hooks/useDepthUnit';
 import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { useReportExport } from '@/src/hooks/useReportExport';
@@ -32,12 +34,13 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
 function IncidentReport({ incident }: { incident: Incident }): ReactElement {
   const navigation = useNavigation();
   const depthUnit = useDepthUnit();
+  const attachedDives = useAttachedDives(incident.id);
   // On a small phone the icon would wrap the footer onto two rows.
   const shareIcon = useIsShortScreen() ? undefined : 'share-outline';
   const { sharePdf, failure } = useReportExport(incident);
   const [sheetName, setSheetName] = useState<'close' | 'delete' | null>(null);
 
-  const { casualty, care } = buildSummary(incident, depthUnit);
+  const { casualty, care } = buildSummary(incident, depthUnit, attachedDives);
   const closeSheet = (): void => setSheetName(null);
   const sheets = {
     close: <CloseIncidentSheet incidentId={incident.id} onDismiss={closeSheet} />,
@@ -79,6 +82,7 @@ function IncidentReport({ incident }: { incident: Incident }): ReactElement {
           onPress={() => navigation.navigate('CallScript')}
         />
       )}
+      {attachedDives.length > 0 && <CasualtyDivesRow incidentId={incident.id} />}
       <FactCard group={care} />
       <Timeline incident={incident} />
       {incident.plan && (

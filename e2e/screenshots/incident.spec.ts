@@ -131,6 +131,23 @@ test('a resuscitated diver, from the collapse to the handover', async ({ page })
   await captureScreen(page, 'rescue-handover-casualty');
 });
 
+test('a report with attached dives', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-09T14:32:00+02:00' });
+  await openPreview(page, { 'sample-dives': 'added-at-launch' });
+  await pressControl(page, 'Start incident');
+  await pressControl(page, 'Start and see first aid');
+  await openTab(page, 'Emergency');
+  await pressControl(page, 'Open incident');
+  await pressControl(page, /^The casualty's dives/);
+  await pressControl(page, /^Choose from this phone/);
+  await pressControl(page, /^Attach \d dives$/);
+  await pressControl(page, 'Confirm time');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Report');
+  await page.getByText('Dives attached').waitFor();
+  await captureScreen(page, 'report-dives');
+});
+
 test('settings and About', async ({ page }) => {
   await openPreview(page);
   await pressControl(page, 'Settings');

@@ -21,7 +21,7 @@ import {
 } from '@/src/time/timestamp';
 
 import { abridgeFact } from './abridgeFact';
-import { buildSummary } from './buildSummary';
+import { type AttachedDive, buildSummary } from './buildSummary';
 import { listEvacuationFacts } from './facts';
 import { formatReportTime } from './listCareFacts';
 import { REPORT_MARGIN_PT, REPORT_TEMPLATE } from './reportTemplate';
@@ -30,6 +30,7 @@ export interface ReportInput {
   incident: Incident;
   now: Timestamp;
   depthUnit: DepthUnit;
+  attachedDives: AttachedDive[];
   /** Already escaped; empty when no dives are attached. */
   diveSectionHtml: string;
 }
@@ -38,8 +39,8 @@ export interface ReportInput {
 const SUMMARY_LINE_LENGTH = 62;
 const MAX_SUMMARY_LINE_COUNT = 31;
 
-function buildSummaryView(incident: Incident, depthUnit: DepthUnit): object {
-  const { casualty, care } = buildSummary(incident, depthUnit);
+function buildSummaryView({ incident, depthUnit, attachedDives }: ReportInput): object {
+  const { casualty, care } = buildSummary(incident, depthUnit, attachedDives);
   const careFacts = care.facts.map(abridgeFact);
   const printedLineCount = [...casualty.facts, ...careFacts]
     .flatMap(({ lines }) => (lines.length > 0 ? lines : [' ']))
@@ -70,15 +71,11 @@ function listTimelineRows({ events, startedAt }: Incident): object[] {
   }));
 }
 
-export function buildReportDocument({
-  incident,
-  now,
-  depthUnit,
-  diveSectionHtml,
-}: ReportInput): PdfDocument {
+export function buildReportDocument(input: ReportInput): PdfDocument {
+  const { incident, now, diveSectionHtml } = input;
   const { startedAt, closedAt, plan } = incident;
   const html = Mustache.render(REPORT_TEMPLATE, {
-    ...buildSummaryView(incident, depthUnit),
+    ...buildSummaryView(input),
     casualtyName: getCasualtyName(incident),
     startTime: formatTimeAndDate(startedAt),
     status: closedAt
@@ -86,6 +83,7 @@ export function buildReportDocument({
       : `Still open at ${formatReportTime(now, incident)}.`,
     utcOffset: formatUtcOffset(startedAt.utcOffsetMinutes),
     disclaimer: DISCLAIMER,
+    hasDives: input.attachedDives.length > 0,
     hasDetailPages: incident.events.length > 0 || diveSectionHtml !== '',
     neuroResults: listNeuroRows(incident),
     diveSectionHtml,

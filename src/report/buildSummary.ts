@@ -1,12 +1,17 @@
 // The essentials for a doctor: page one of the PDF, the report screen and the large-text handover.
 import { listCasualtyFacts } from '@/src/callScript/listCasualtyFacts';
-import type { DepthUnit } from '@/src/dives/depthUnit';
+import { type DepthUnit, formatSpokenDepth } from '@/src/dives/depthUnit';
+import type { Dive } from '@/src/dives/dive';
+import { getWallClockDate } from '@/src/dives/wallClock';
 import { filterEvents, type Incident } from '@/src/incident/incident';
+import { formatCount } from '@/src/text/formatCount';
 
-import type { FactGroup } from './facts';
+import type { Fact, FactGroup } from './facts';
 import { formatReportTime, listCareFacts } from './listCareFacts';
 
-interface Summary {
+export type AttachedDive = Pick<Dive, 'startAt' | 'maxDepthM'>;
+
+export interface Summary {
   casualty: FactGroup;
   care: FactGroup;
 }
@@ -16,13 +21,31 @@ function listDivingLines({ diverInvolved }: Incident): string[] {
   return [diverInvolved ? 'Has been diving' : 'Has not been diving'];
 }
 
+// Without this fact, "Last dive" reads as the only dive of a casualty who has dived for days.
+function listAttachedDiveFacts(dives: AttachedDive[], depthUnit: DepthUnit): Fact[] {
+  if (dives.length === 0) return [];
+  const dayCount = new Set(dives.map(({ startAt }) => getWallClockDate(startAt))).size;
+  const maxDepthM = Math.max(...dives.map((dive) => dive.maxDepthM));
+  const counts = `${formatCount(dives.length, 'dive')} on ${formatCount(dayCount, 'day')}`;
+  return [
+    {
+      label: 'Dives attached',
+      lines: [`${counts}, deepest ${formatSpokenDepth(maxDepthM, depthUnit)}`],
+    },
+  ];
+}
+
 function listPositionLines(incident: Incident): string[] {
   const latestFix = filterEvents(incident, 'location').at(-1);
   const fixLine = latestFix && `${latestFix.text} (at ${formatReportTime(latestFix.at, incident)})`;
   return [fixLine ?? '', incident.locationText ?? ''].filter(Boolean);
 }
 
-export function buildSummary(incident: Incident, depthUnit: DepthUnit): Summary {
+export function buildSummary(
+  incident: Incident,
+  depthUnit: DepthUnit,
+  attachedDives: AttachedDive[],
+): Summary {
   const scriptFacts = listCasualtyFacts(incident, depthUnit).map(({ label, value }) => ({
     label,
     lines: value === null ? [] : [value],
@@ -32,6 +55,7 @@ export function buildSummary(incident: Incident, depthUnit: DepthUnit): Summary 
       title: 'Casualty',
       facts: [
         { label: 'Diving', lines: listDivingLines(incident) },
+        ...listAttachedDiveFacts(attachedDives, depthUnit),
         ...scriptFacts,
         { label: 'Position', lines: listPositionLines(incident) },
       ],

@@ -50,7 +50,7 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
   <header>
     <p class="eyebrow">Topside incident report</p>
     <h1><bdi>{{casualtyName}}</bdi></h1>
-    <p>Started {{startTime}}. {{status}} <strong>All times are {{utcOffset}}.</strong></p>
+    <p>Started {{startTime}}. {{status}} <strong>All times are {{utcOffset}}.</strong>{{#hasDives}} Dive profiles follow this page.{{/hasDives}}</p>
   </header>
   {{#factGroups}}
   <h2>{{title}}</h2>

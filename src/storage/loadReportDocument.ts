@@ -9,11 +9,15 @@ import { loadIncidentDives } from './loadDayAnalysis';
 
 export async function loadReportDocument(
   database: AppDatabase,
-  input: Omit<ReportInput, 'diveSectionHtml'>,
+  input: Omit<ReportInput, 'attachedDives' | 'diveSectionHtml'>,
 ): Promise<PdfDocument> {
   // The timeline must still reach the doctor when the database cannot be read.
-  const diveSectionHtml = await loadIncidentDives(database, input.incident.id)
-    .then((dives) => renderDivesHtml(dives, input.depthUnit))
-    .catch(() => UNREADABLE_DIVES_HTML);
-  return buildReportDocument({ ...input, diveSectionHtml });
+  const analyzedDives = await loadIncidentDives(database, input.incident.id).catch(() => null);
+  return buildReportDocument({
+    ...input,
+    attachedDives: analyzedDives?.map(({ dive }) => dive) ?? [],
+    diveSectionHtml: analyzedDives
+      ? renderDivesHtml(analyzedDives, input.depthUnit)
+      : UNREADABLE_DIVES_HTML,
+  });
 }

@@ -14,6 +14,7 @@ import {
   pressControl,
   renderApp,
 } from '@/__tests__/support/renderApp';
+import { renderPopulatedApp } from '@/__tests__/support/renderPopulatedApp';
 import { seedPlan } from '@/__tests__/support/seedPlan';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { IDLE_LIMIT_MS } from '@/src/incident/findIdleGap';
@@ -225,5 +226,21 @@ describe('the report', () => {
     await app.changeScenarios({ pdf: 'works' });
     await pressControl('Retry');
     expect(app.services.pdf.sharedDocuments).toHaveLength(1);
+  });
+});
+
+describe.each(['Report', 'Handover'])('%s with an attached dive', (routeName) => {
+  beforeEach(async () => {
+    await renderPopulatedApp();
+    await openRoute(routeName, { incidentId: 'open-incident' });
+  });
+
+  it('counts it in the summary', () => {
+    expect(screen.getByText('1 dive on 1 day, deepest 79 feet')).toBeVisible();
+  });
+
+  it("leads to the casualty's dives", async () => {
+    await pressControl("The casualty's dives");
+    expect(navigationRef.getCurrentRoute().name).toBe('IncidentDives');
   });
 });

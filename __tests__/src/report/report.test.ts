@@ -16,11 +16,12 @@ function createNeuroEvent(stepKey, result) {
   return { kind: 'neuro_step', neuroResult: { stepKey, result, note: null } };
 }
 
-function buildDocument(incident) {
+function buildDocument(incident, attachedDives = []) {
   return buildReportDocument({
     incident,
     now: createSampleTime(30),
     depthUnit: 'metres',
+    attachedDives,
     diveSectionHtml: '',
   });
 }
@@ -93,6 +94,16 @@ describe('document', () => {
     expect(buildDocument(createSampleIncident()).fileName).toBe(
       'Topside-incident-2027-01-09-1400.pdf',
     );
+  });
+
+  it('summarises the attached dives on page one', () => {
+    const { html } = buildDocument(createSampleIncident(), [
+      { startAt: '2027-01-08T09:00:00', maxDepthM: 32 },
+      { startAt: '2027-01-09T09:00:00', maxDepthM: 24 },
+      { startAt: '2027-01-09T12:00:00', maxDepthM: 18 },
+    ]);
+    const [firstPageHtml] = html.split('</section>');
+    expect(firstPageHtml).toContain('3 dives on 2 days, deepest 32 metres');
   });
 
   it('escapes markup in every field', () => {
