@@ -1,74 +1,112 @@
 // Recognises questions that need a doctor and must get no quotation. A match score cannot do this:
-// "my shoulder hurts, is it the bends" matches the papers well.
+// "my shoulder hurts, is it the bends" matches the papers well. No list of symptoms is complete, so
+// a report about a particular person counts whatever words it uses.
+import {
+  BODY_PART,
+  createPattern,
+  MEDICAL_CARE,
+  MEDICAL_HISTORY,
+  MEDICINE,
+  PERSON,
+  SYMPTOM,
+} from './healthWords';
+import { isHealthReport } from './isHealthReport';
 import { splitWords } from './terms';
 
 export type PersonalQuestionKind = 'symptoms' | 'dose' | 'fitness';
 
-/** Matches any of the alternatives as whole words. The text has no apostrophes or capitals. */
-function createPattern(...alternatives: string[]): RegExp {
-  return new RegExp(`\\b(${alternatives.join('|')})\\b`);
-}
+/** Greetings, and uses of "I" and "me" that say nothing about anyone. */
+const IMPERSONAL_PHRASE =
+  /\b(quick question|hi|hello|thanks|type i|(tell|help|to) me( understand)?(?! please|$)|(i was|i am|im|i|ive) (just )?(wonder[a-z]*|curious|read|heard|told))\b ?/g;
 
-const COMPANION =
-  '(buddy|friend|mate|partner|wife|husband|girlfriend|boyfriend|son|daughter|mum|mom|mother|dad|father|brother|sister|guest|client|customer|student|instructor|guide|skipper)';
+const PAST_TENSE =
+  '(felt|had|got|was|were|did|came|went|took|woke|ran|stood|fell|threw|blew|cut|hit|hurt|lost|[a-z]{2,}[a-df-z]ed)';
+const AUXILIARY_VERB =
+  '(is|are|am|was|were|do|does|did|can|could|should|shall|will|would|might|may|must)';
 
-/** A particular person, unlike the generic "I" of "do I have to make a stop". */
-const PARTICULAR_PERSON = createPattern(
-  'my|our|im|ive|i am|am i|he|hes|she|shes|his|her|him|we have|weve|theyre',
-  'for me|(bit|stung|hit|cut|hurts) me',
-  `^(a |the |dive )?${COMPANION}s?`,
-  '(?<!(can|could|do|should|will|would|might|type) )i (feel|have(?! to)|get|keep|take|suffer)',
-  '(?<!type )i (felt|had|got|was|think|cant|cannot|just|still|came|went|took|woke|cut|hit|hurt|lost|[a-z]{2,}[a-df-z]ed)',
-  '(do|could|might) i have(?! to)|(could|might) i be',
+/** Says something about a particular person, unlike the generic "I" of "do I have to stop". */
+const PERSONAL_REPORT = createPattern(
+  'he|hes|she|shes|him|her|im|ive|weve|i am|am i|will i be|(could i|i might|i may) (be|have)|do i have(?! to)',
+  `(?<!(${AUXILIARY_VERB}|if|when) )(i|we) (feel|have|keep|take|suffer|think|cant|cannot|dont|just|still|are|${PAST_TENSE})`,
+  `^(my|our)|(my|our) ([a-z0-9]+ ){0,3}${PERSON}s?|${PAST_TENSE} me|(bit|stung|hurts) me`,
+  `(do|should) (i|we) (still )?(need|go|see|call|get|be|stay) ([a-z]+ ){0,4}${MEDICAL_CARE}`,
+  `\\d+ (years? old|yo) ${PERSON}`,
 );
 
-/** A report of something that is happening, whoever it is happening to. */
+/** Personal only together with a health word: "my rash", but not "my ascent". */
+const PERSONAL_REFERENCE = createPattern('my|our|his|(for|let|like) me|^as an?|i (get|feel|be)');
+/** "How do I clear my ears" asks for a technique, and reports nothing. */
+const OWN_BODY_PART = createPattern(`^(?!how (do i|can i|to) ).*\\bmy ([a-z]+ )?${BODY_PART}`);
+
+/** Marks something that is happening, whoever it is happening to. */
 const PRESENT_EVENT = createPattern(
-  'right now|just now|at the moment|todays?|tonight|yesterdays?|last night|this (morning|afternoon|evening)s?',
-  '(minutes?|mins?|hours?|days?) ago|since (surfacing|diving|the dive|coming up)',
-  'just (came|got|had|went|[a-z]{2,}[a-df-z]ed)',
-  '^(please )?help(?! me understand)|please help',
-  'on (deck|board)|(this|that) dive',
-  'what (do|should|can) (i|we) do(?! if| when)|should (i|we) (worry|be worried)',
-  '(is|are|about) (this|these)|^(not|stopped|isnt) (breathing|responding|moving|waking)',
-  '^(feeling|feel|got|having|cant|woke)',
-  '^(someone|somebody|they|(a |the |this )?(diver|swimmer|snorkeller|man|woman|child|kid|casualty|person)) (is|are|isnt|was|got|has been|cant|wont|feels?|collapsed|surfaced)',
+  '(right|just|and) now|at the moment|todays?|tonight|yesterdays?|last night|this (morning|afternoon|evening)s?',
+  '(minutes?|mins?|hours?|hrs?|days?) (ago|back|later)|since',
+  `just ${PAST_TENSE}|^(please )?help|please help|urgent`,
+  'here|on (deck|board)|(this|that) dive',
+  'what (do|should|can) (i|we) do(?! if| when)|should (i|we) (worry|be worried|be concerned)|to worry about',
+  '(is|are|about|could|can|does|might) (this|these)|could it be',
 );
 
-const SYMPTOM = createPattern(
-  '(ach|hurt|pain|sore|numb(?!er)|tingl|itch|dizz|vomit|nause|bleed|blood|cough|wheez|shiver|confus|paraly|swell|swollen|bruis|blister|collaps|faint|convuls|seiz|chok|drown|injur|cramp|blur|slur|weak|breath|headache|symptom|blotch|mottl|marbl|stagger|burn|hypotherm)[a-z]*',
-  'rash|sick|ill|unwell|tired|exhausted|drowsy|fever|vertigo|spinning|ringing|deaf|blind|blocked|pale|blue|froth|frothy|tight|stiff|funny|weird|strange|odd|wrong|acting|killing me|not (moving|waking)',
-  'stung|sting|bit|bitten|bite|cut|wound|broken|stepped|trod|swallowed|inhaled|fitting',
-  'unconscious|unresponsive|responding|pulse|wake|(passed|blacked) out|(throwing|threw) up|pins and needles',
-  '(i|he|she|we) (be|going to be) (ok|okay|alright|all right)|at risk|in danger',
-  'cant (feel|move|walk|stand|see|hear|pee|speak)',
-  '(have|has|got|is it|is this|be|am i|is he|is she|im|hes|shes|is) (an? |the )?(bends|bent|dcs|dci|decompression (sickness|illness)|([a-z]+ ){0,2}embolism|stroke|heart attack|barotrauma)',
+const QUESTION_OPENING = createPattern(
+  `^(${AUXILIARY_VERB}|whats?|why|how|when|where|which|who|if|define|explain)`,
+  '^[a-z]+ (what|which|how)',
 );
 
-const MEDICINE = createPattern(
-  '(tablet|pill|painkiller|antihistamine|antibiotic|decongestant|steroid|medicine|medication|drug)s?|meds',
-  'aspirin|ibuprofen|paracetamol|acetaminophen|naproxen|diclofenac|codeine|morphine|lidocaine|lignocaine|heparin|enoxaparin|adrenaline|epinephrine|epipen|antivenom|pseudoephedrine|sudafed|dramamine|stugeron|scopolamine|prednisolone|prednisone|insulin|advil|nurofen|tylenol',
+const HAS_SYMPTOM = createPattern(SYMPTOM);
+const HAS_MEDICINE = createPattern(MEDICINE);
+const HAS_MEDICAL_HISTORY = createPattern(MEDICAL_HISTORY, MEDICINE);
+
+const DOSE_REQUEST = createPattern(
+  'doses?|dosage|dosing|overdose|\\d*(mg|mcg|ml)|milligrams?|millilit(re|er)s?',
+  'how (much|many) ([a-z]+ ){1,3}(to|i|we|you|he|she) (give|take|inject)',
+  '(can|could|should) (i|we|he|she) (take|give|pop|swallow) ([a-z]+ ){0,4}for',
 );
-const DOSE = createPattern('doses?|dosage|dosing|\\d*(mg|mcg)|milligrams?');
-const MEDICINE_REQUEST = createPattern('how (much|many|often)|(i|we|he|she) (take|give|use|have)');
+const MEDICINE_REQUEST = createPattern(
+  'how (much|many|often)|too (much|many)|enough|amount|strength|rate|max|maximum|double|another',
+  '(can|could|should|do) (i|we|he|she)|(ok|okay|safe) to',
+);
 
 const FITNESS_REQUEST = createPattern(
-  '(ok|okay|safe|fit|cleared|allowed|able|too old|too young)( for [a-z ]+)? to (scuba |go |keep )?(dive|diving|fly)',
-  '(can|could|may|should) (i|he|she|(my|our) [a-z0-9 ]+?) (still |safely |ever )?(scuba |go |keep |stop |return to |go back to )?(dive|diving|fly)',
+  '(ok|okay|alright|all right|fine|safe|fit|cleared|allowed|able|too old|too young)( for [a-z ]+)? to ([a-z]+ ){0,4}(dive|diving|scuba|fly|water)',
+  '(can|could|may|should) (i|we|he|she|(my|our) [a-z0-9]+) ([a-z0-9]+ ){0,4}(dives?|diving|scuba|fly|water)',
 );
-/** "Can I dive with asthma" and "I am pregnant" are personal although "I" alone is not. */
-const OWN_CONDITION = createPattern(
-  '(can|could|may|should) i (still |safely )?(scuba |go )?(dive|diving) (with|while|whilst|if|when|on|after|again)',
-  '(i|he|she) (have|has|had|am|is|was) ([a-z0-9]+ ){0,3}(asthma|diabet|epilep|pregnan|pfo|pacemaker|surgery|operation|condition|disease|blood pressure)[a-z]*',
-  'im ([a-z0-9]+ ){0,3}(asthmatic|diabetic|epileptic|pregnant)|my (own )?(risk|chances?|condition)',
+/** "Can I dive with..." is personal whichever condition follows. */
+const OWN_FITNESS_REQUEST = createPattern(
+  '(can|could|may|should) i (still |safely )?(scuba |go )?(dive|diving) (with|while|whilst|if|when|on|after|again|today|tomorrow)',
+  '(let|clear) me (to )?(dive|fly)|(dive|diving|scuba) ([a-z]+ )?with my|sit out',
+  '^(ok|okay|fit) to (dive|fly)',
+  '(can|should) i (still|stop|keep|skip|give up|return to|go back to) ([a-z]+ ){0,2}(dive|diving)',
 );
 
 export function classifyPersonalQuestion(questionText: string): PersonalQuestionKind | null {
-  const text = splitWords(questionText).join(' ');
-  const isAboutPerson = PARTICULAR_PERSON.test(text);
+  const text = normalizeText(questionText);
+  if (DOSE_REQUEST.test(text) || (HAS_MEDICINE.test(text) && MEDICINE_REQUEST.test(text))) {
+    return 'dose';
+  }
 
-  if (DOSE.test(text) || (MEDICINE.test(text) && MEDICINE_REQUEST.test(text))) return 'dose';
-  if ((isAboutPerson || PRESENT_EVENT.test(text)) && SYMPTOM.test(text)) return 'symptoms';
-  if (OWN_CONDITION.test(text) || (isAboutPerson && FITNESS_REQUEST.test(text))) return 'fitness';
-  return null;
+  const statementText = extractStatements(questionText);
+  const isReport = PERSONAL_REPORT.test(text) || isHealthReport(statementText);
+  const isAboutPerson = isReport || PERSONAL_REFERENCE.test(text);
+  if (HAS_SYMPTOM.test(text) && (isAboutPerson || PRESENT_EVENT.test(text))) return 'symptoms';
+
+  const isAboutFitness =
+    OWN_FITNESS_REQUEST.test(text) ||
+    (isAboutPerson && HAS_MEDICAL_HISTORY.test(text)) ||
+    ((isAboutPerson || statementText !== '') && FITNESS_REQUEST.test(text));
+  if (isAboutFitness) return 'fitness';
+  return isReport || OWN_BODY_PART.test(text) ? 'symptoms' : null;
+}
+
+function normalizeText(text: string): string {
+  return splitWords(text).join(' ').replace(IMPERSONAL_PHRASE, '');
+}
+
+/** Keeps the clauses that tell and drops those that ask: "numb arm" of "numb arm, is it DCS?" */
+function extractStatements(questionText: string): string {
+  return questionText
+    .split(/[,.;:?!]/)
+    .map(normalizeText)
+    .filter((clause) => clause !== '' && !QUESTION_OPENING.test(clause))
+    .join(' ');
 }

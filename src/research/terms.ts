@@ -50,7 +50,7 @@ export function createTermExtractor(synonymGroups: string[][]): TermExtractor {
 }
 
 /** The Porter stemmer alone reduces "ive" to "iv", and "aed" and "aeds" to "a". */
-function stemWord(word: string): string {
+export function stemWord(word: string): string {
   if (stopWords.has(word)) return word;
   const stem = stemmer(word);
   return stem.length > 1 ? stem : word.slice(0, 3);

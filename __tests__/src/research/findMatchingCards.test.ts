@@ -16,6 +16,15 @@ it('includes decompression illness for any symptom after a dive', () => {
   expect(cards.map((card) => card.key)).toContain('decompression-illness');
 });
 
+it('offers no second card that shares only a word with the question', () => {
+  const cards = findMatchingCards('how much ibuprofen for ear pain', 'dose');
+  expect(cards.map((card) => card.key)).toEqual(['ear-sinus-barotrauma']);
+});
+
+it('offers no card for a question that names no complaint', () => {
+  expect(findMatchingCards('do we need to call a helicopter', 'symptoms')).toEqual([]);
+});
+
 it('offers no card for a question about fitness', () => {
   expect(findMatchingCards('can I dive with a cold', 'fitness')).toEqual([]);
 });
