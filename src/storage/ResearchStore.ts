@@ -38,7 +38,11 @@ export class ResearchStore {
     return this.fileMutex.runExclusive(async () => {
       const record = await this.database.read(readPackRecord).catch(() => ABSENT_PACK_RECORD);
       this.record.setState(record);
-      if (record.state === 'downloading') await this.saveFailure(record, 'interrupted');
+      if (record.state !== 'downloading') return;
+
+      await this.saveFailure(record, 'interrupted');
+      // If this fails, the next download overwrites the partial file.
+      await this.services.packSource.discardTemporaryFile().catch(() => undefined);
     });
   }
 

@@ -99,6 +99,14 @@ it('marks a download that was running at exit as failed', async () => {
   expect(store.record.getState()).toMatchObject({ state: 'failed', failureReason: 'interrupted' });
 });
 
+it('deletes the partial file of a download that was running at exit', async () => {
+  jest.spyOn(packSource, 'downloadTemporaryFile').mockReturnValue(new Promise(() => {}));
+  const discardSpy = jest.spyOn(packSource, 'discardTemporaryFile');
+  await runDownload('slow', 5000);
+  await launchStore();
+  expect(discardSpy).toHaveBeenCalled();
+});
+
 it('returns to absent when the first download is cancelled', async () => {
   await runDownload('slow', 5000);
   await cancelDownload();
