@@ -77,7 +77,11 @@ const useStyles = createThemedStyles((palette) => ({
   },
   paragraph: { flexDirection: 'row', gap: spacing.sm },
   bullet: { flexShrink: 0 },
-  quotedSentence: { color: palette.text, fontFamily: fontFamily.bold },
+  quotedSentence: {
+    color: palette.text,
+    fontFamily: fontFamily.semiBold,
+    backgroundColor: palette.hotline.tint,
+  },
   reference: {
     gap: spacing.xs,
     paddingTop: spacing.md,

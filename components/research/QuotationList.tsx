@@ -1,7 +1,6 @@
 // An answer: its quotations, any spelling that was corrected, and how to read it.
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
@@ -13,16 +12,11 @@ import { FirstAidRow } from './FirstAidRow';
 import { QuotationCard } from './QuotationCard';
 
 interface QuotationListProps {
-  question: string;
   quotations: Quotation[];
   corrections: SpellingCorrection[];
 }
 
-export function QuotationList({
-  question,
-  quotations,
-  corrections,
-}: QuotationListProps): ReactElement {
+export function QuotationList({ quotations, corrections }: QuotationListProps): ReactElement {
   const summary = `${formatCount(quotations.length, 'quotation')} from the papers`;
   useAnnouncement(summary);
   const correctionText = corrections
@@ -31,9 +25,6 @@ export function QuotationList({
 
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {question}
-      </AppText>
       {corrections.length > 0 && <Notice tone="primary" message={`Read ${correctionText}.`} />}
       <SectionLabel>{summary}</SectionLabel>
       {quotations.map((quotation, index) => (

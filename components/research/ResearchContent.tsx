@@ -7,6 +7,7 @@ import type { Answer } from '@/src/research/answerQuestion';
 import type { Library } from '@/src/research/openLibrary';
 
 import { ExampleQuestions } from './ExampleQuestions';
+import { FirstAidRow } from './FirstAidRow';
 import { LibraryLimits } from './LibraryLimits';
 import { PackStatusCard } from './PackStatusCard';
 import { PersonalQuestionAdvice } from './PersonalQuestionAdvice';
@@ -48,13 +49,7 @@ export function ResearchContent({
     );
   }
   if (answer?.kind === 'quotations') {
-    return (
-      <QuotationList
-        question={question}
-        quotations={answer.quotations}
-        corrections={answer.corrections}
-      />
-    );
+    return <QuotationList quotations={answer.quotations} corrections={answer.corrections} />;
   }
   if (answer?.kind === 'unanswered') {
     return (
@@ -63,9 +58,10 @@ export function ResearchContent({
           icon="help-circle"
           tone="warning"
           title="The library can't answer this"
-          message="No sentence in the papers matches closely enough. Try fewer or different words, or ask about a topic below."
+          message="Nothing in the papers matches closely enough. Try other words or a topic below. If anyone is unwell, call now."
           isAnnounced
         />
+        <FirstAidRow />
         <TopicList topics={library.topics} />
         <ExampleQuestions questions={library.exampleQuestions} onAsk={onAsk} />
       </>

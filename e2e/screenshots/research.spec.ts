@@ -70,6 +70,9 @@ test('questions and the list of papers', async ({ page }) => {
 
   await pressControl(page, 'Papers and download');
   await captureWithText(page, 'Ready offline', 'papers');
+  await changeScenario(page, 'research-download', 'storage-full');
+  await pressControl(page, 'Update');
+  await captureWithText(page, 'The download failed', 'update-failed');
   await pressControl(page, 'Remove the library');
   await captureWithText(page, 'Remove the library?', 'remove');
 });

@@ -167,6 +167,11 @@ describe('questions', () => {
     expect(screen.getByText('Jellyfish stings')).toBeVisible();
   });
 
+  it('offers the first-aid cards when it cannot answer', async () => {
+    await askQuestion('one pupil bigger than the other');
+    expect(screen.getByRole('button', { name: /^All first-aid cards/ })).toBeVisible();
+  });
+
   it('removes the answer when the question is edited', async () => {
     await askQuestion(ONSET_QUESTION);
     await enterText('Your question', 'How soon');
