@@ -6,6 +6,7 @@ import { createJats, listSentenceTexts } from '@/__tests__/support/researchPaper
 import { createPackText } from '@/scripts/research/createPackText';
 import { evaluateQuestions, summarizeResults } from '@/scripts/research/evaluateQuestions';
 import { fetchEuropePmcPapers } from '@/scripts/research/fetchEuropePmcPapers';
+import { readLabelledQuestions } from '@/scripts/research/labelledQuestions';
 import { requireOpenLicence } from '@/scripts/research/licences';
 import { listAcceptedPapers } from '@/scripts/research/paperResult';
 import { parseJats } from '@/scripts/research/parseJats';
@@ -80,10 +81,8 @@ describe("the corpus's own questions", () => {
     const papers = listAcceptedPapers(
       await readLocalPapers(resolveCorpusPath('research-library', 'papers')),
     );
-    const questionsPath = resolveCorpusPath('research-library', 'questions.json');
-    summary = summarizeResults(
-      evaluateQuestions(openLibrary(createPackText(papers)), questionsPath),
-    );
+    const labels = readLabelledQuestions(resolveCorpusPath('research-library', 'questions.json'));
+    summary = summarizeResults(evaluateQuestions(openLibrary(createPackText(papers)), labels));
   });
 
   it('get a correct sentence in at least 80 % of answerable cases', () => {

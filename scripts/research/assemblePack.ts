@@ -25,7 +25,7 @@ interface PackOptions {
 }
 
 /** Refuses just over 90 % of the tuning questions that have no answer. */
-const COVERAGE_THRESHOLD = 0.75;
+const SCORE_THRESHOLD = 3.4;
 const MAX_EXAMPLE_COUNT = 4;
 
 /** Marks a paper that is in an evaluation corpus only to attract wrong answers. */
@@ -41,7 +41,7 @@ export function assemblePack(sourcePapers: SourcePaper[], options: PackOptions):
     format: PACK_FORMAT,
     formatVersion: PACK_FORMAT_VERSION,
     version: 'draft',
-    threshold: COVERAGE_THRESHOLD,
+    threshold: SCORE_THRESHOLD,
     topics: listTopics(sourcePapers),
     exampleQuestions: [],
     synonymGroups: SYNONYM_GROUPS,

@@ -5,25 +5,33 @@ import { openLibrary } from '@/src/research/openLibrary';
 
 import { createPackText } from './createPackText';
 import { evaluateQuestions, summarizeResults } from './evaluateQuestions';
+import { fitWeights } from './fitWeights';
+import { readLabelledQuestions } from './labelledQuestions';
 import { listAcceptedPapers } from './paperResult';
 import { readLocalPapers } from './readLocalPapers';
 import { runCommand } from './runCommand';
 
 const USAGE =
-  'Usage: npm run pack:evaluate -- <papers directory> <questions.json> [--list-failures]';
+  'Usage: npm run pack:evaluate -- <papers directory> <questions.json>... [--list-failures] [--fit-weights]';
 
 async function evaluatePack(): Promise<void> {
   const { values: options, positionals } = parseArgs({
     allowPositionals: true,
-    // Off by default, so that measuring a held-out set does not reveal what to tune.
-    options: { 'list-failures': { type: 'boolean' } },
+    options: {
+      // Off by default, so that measuring a test set does not reveal what to tune.
+      'list-failures': { type: 'boolean' },
+      'fit-weights': { type: 'boolean' },
+    },
   });
-  if (positionals.length !== 2) throw new Error(USAGE);
+  if (positionals.length < 2) throw new Error(USAGE);
 
-  const [papersDirectory, questionsPath] = positionals;
+  const [papersDirectory, ...questionsPaths] = positionals;
+  const labels = questionsPaths.flatMap(readLabelledQuestions);
   const papers = listAcceptedPapers(await readLocalPapers(papersDirectory));
-  const results = evaluateQuestions(openLibrary(createPackText(papers)), questionsPath);
+  const library = openLibrary(createPackText(papers));
+  const results = evaluateQuestions(library, labels);
 
+  if (options['fit-weights']) console.log(JSON.stringify(fitWeights(library, labels), null, 2));
   if (options['list-failures']) {
     for (const { outcome, question } of results) {
       if (outcome === 'wrong_answer' || outcome === 'wrong_refusal')

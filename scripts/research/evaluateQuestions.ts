@@ -1,23 +1,10 @@
 // Scores a library's answers against labelled questions.
-import { z } from 'zod';
-
 import { answerQuestion } from '@/src/research/answerQuestion';
 import { listQuotedSentences } from '@/src/research/createQuotations';
 import type { Library } from '@/src/research/openLibrary';
 
-import { readJsonFile } from './readInputFiles';
+import { isCorrectSentence, type LabelledQuestion } from './labelledQuestions';
 
-const labelledQuestionSchema = z.discriminatedUnion('expected', [
-  z.object({
-    expected: z.literal('answer'),
-    question: z.string(),
-    paperIds: z.array(z.string()),
-    keyTerms: z.array(z.string()),
-  }),
-  z.object({ expected: z.literal('refuse'), question: z.string() }),
-]);
-
-type LabelledQuestion = z.infer<typeof labelledQuestionSchema>;
 type Outcome = 'hit' | 'correct_refusal' | 'wrong_refusal' | 'wrong_answer';
 type QuestionResult = LabelledQuestion & { outcome: Outcome };
 
@@ -30,12 +17,8 @@ interface EvaluationSummary {
   wrongAnswerCount: number;
 }
 
-export function evaluateQuestions(library: Library, questionsPath: string): QuestionResult[] {
-  const { questions } = readJsonFile(
-    questionsPath,
-    z.object({ questions: z.array(labelledQuestionSchema) }),
-  );
-  return questions.map((label) => ({ ...label, outcome: determineOutcome(library, label) }));
+export function evaluateQuestions(library: Library, labels: LabelledQuestion[]): QuestionResult[] {
+  return labels.map((label) => ({ ...label, outcome: determineOutcome(library, label) }));
 }
 
 export function summarizeResults(results: QuestionResult[]): EvaluationSummary {
@@ -59,9 +42,10 @@ function determineOutcome(library: Library, label: LabelledQuestion): Outcome {
   }
   if (label.expected === 'refuse') return 'wrong_answer';
 
-  const hasCorrectQuotation = answer.quotations
-    .filter((quotation) => label.paperIds.includes(quotation.reference.id))
-    .flatMap(listQuotedSentences)
-    .some((text) => label.keyTerms.some((term) => text.toLowerCase().includes(term.toLowerCase())));
+  const hasCorrectQuotation = answer.quotations.some((quotation) =>
+    listQuotedSentences(quotation).some((text) =>
+      isCorrectSentence(label, quotation.reference.id, text),
+    ),
+  );
   return hasCorrectQuotation ? 'hit' : 'wrong_answer';
 }

@@ -19,7 +19,12 @@ const PERCENTAGE = /%|per ?cent/i;
 const QUANTITY = /(^|[ (])\d/;
 const CAUSE =
   /\b(because|since|due to|caus(e|es|ed|ing)|results? (of|from|in)|in order to|to (allow|avoid|prevent|reduce))\b/i;
-const ENUMERATION = /\binclud(e|es|ing)\b|\bmost common\b|(,[^,]{1,30}){3}/i;
+/** A list, or a statement that something is a sign. */
+const SIGNS =
+  /\binclud(e|es|ing)\b|\bmost common\b|(,[^,]{1,30}){3}|\bis (an?|the) (\w+ ){0,2}(sign|symptom)\b/i;
+const COMPARISON = /\b(than|compared|differ\w*|same|prefer\w*)\b/i;
+const CONDITION = /\b(if|when|until|unless|after|prior)\b/i;
+const POSSIBILITY = /\b(can|cannot|may|might|possible)\b/i;
 const RECOMMENDATION =
   /\b(should|must|shall|recommended|do not|always|never|required?|indicated|acceptable)\b/i;
 
@@ -33,8 +38,11 @@ const REQUIRED_FORMS: FormRule[] = [
 const PREFERRED_FORMS: FormRule[] = [
   [/\bhow (many|much)\b|\b(rate|ratio|limit|maximum|minimum)\b/, QUANTITY],
   [/\bwhy\b|\bwhat causes?\b|\bcauses? of\b/, CAUSE],
-  [/\b(symptoms|signs)( of\b|$)|\brecogni[sz]e\b/, ENUMERATION],
+  [/\b(symptoms|signs)( of\b|$)|\brecogni[sz]e\b/, SIGNS],
+  [/\b(than|better|differen\w+|same|versus|vs)\b/, COMPARISON],
+  [/^when\b|\bwhat if\b/, CONDITION],
   [/\b(should|must|need|needed|recommended|allowed|ok|okay|safe)\b/, RECOMMENDATION],
+  [/^(can|could)\b/, POSSIBILITY],
 ];
 
 const IMPLIED_WORDS: [questionPattern: RegExp, impliedWord: string][] = [
@@ -46,7 +54,9 @@ const IMPLIED_WORDS: [questionPattern: RegExp, impliedWord: string][] = [
   [/\bwhere\b/, 'site'],
 ];
 
-const DEFINITION_QUESTION = /^(what (is|are)|whats|define|explain)\b|\b(mean|meaning|definition)\b/;
+/** A preposition marks a question about a property: "what is the treatment for a sting". */
+const DEFINITION_QUESTION =
+  /^(what (exactly )?(is|are)|whats|define|explain)\b(?!.* (of|for|in|on|at|to|between|after)\b)|\b(mean|meant|meaning|definition)\b/;
 
 export function findAnswerForm(questionText: string): AnswerForm {
   const findPattern = (rules: FormRule[]): RegExp | undefined =>

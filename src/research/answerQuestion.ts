@@ -4,8 +4,8 @@ import { createQuotations, type Quotation } from './createQuotations';
 import { findCandidates, type Candidate } from './findCandidates';
 import { isQuotable } from './isQuotable';
 import type { Library } from './openLibrary';
-import { hasSpecificSubject, parseQuestion, type SpellingCorrection } from './parseQuestion';
-import { rankCandidates } from './rankCandidates';
+import { parseQuestion, type Question, type SpellingCorrection } from './parseQuestion';
+import { scoreCandidate } from './scoreCandidate';
 
 export type Answer =
   | { kind: 'quotations'; quotations: Quotation[]; corrections: SpellingCorrection[] }
@@ -15,6 +15,8 @@ export type Answer =
 
 export const MAX_QUESTION_LENGTH = 300;
 const MAX_QUOTED_SENTENCE_COUNT = 3;
+/** A sentence further than this below the best score would only dilute the answer. */
+const MAX_SCORE_GAP = 3;
 
 /** `library` is null while no pack is installed. A personal question is recognised even then. */
 export function answerQuestion(library: Library | null, typedText: string): Answer {
@@ -24,17 +26,24 @@ export function answerQuestion(library: Library | null, typedText: string): Answ
   if (!library) return { kind: 'download_needed' };
 
   const question = parseQuestion(library, questionText);
-  if (!hasSpecificSubject(question)) return { kind: 'unanswered' };
-
-  const candidates = findCandidates(library, question).filter((candidate) =>
-    isQuotable(candidate, question, library),
-  );
+  const candidates = rankCandidates(library, question);
   if (candidates.length === 0) return { kind: 'unanswered' };
 
-  const quotations = createQuotations(
-    selectDistinctCandidates(rankCandidates(candidates, question)),
-  );
+  const quotations = createQuotations(selectDistinctCandidates(candidates));
   return { kind: 'quotations', quotations, corrections: question.corrections };
+}
+
+/** Returns the best candidate first, or none if the best is below the pack's threshold. */
+function rankCandidates(library: Library, question: Question): Candidate[] {
+  const ranking = findCandidates(library, question)
+    .filter((candidate) => isQuotable(candidate, question, library))
+    .map((candidate) => ({ candidate, score: scoreCandidate(candidate, question) }))
+    .sort((left, right) => right.score - left.score);
+  if (ranking.length === 0 || ranking[0].score < library.threshold) return [];
+
+  return ranking
+    .filter(({ score }) => score >= ranking[0].score - MAX_SCORE_GAP)
+    .map(({ candidate }) => candidate);
 }
 
 /** A paper can repeat a sentence, for example in its abstract and its conclusion. */

@@ -4,7 +4,7 @@ import type { Question } from './parseQuestion';
 import { splitTerms } from './terms';
 
 const DEFINING_OPENING = /^(\S+ ){1,6}(is|are|refers|means) (an?|the|any|one|to|defined|caused)\b/;
-const NAMING_PHRASE = /\b(called|known as|defined as|termed)\b/;
+const NAMING_PHRASE = /\b(called|known as|defined as|referred to as|termed|name for)\b/;
 
 export function isRequestedDefinition(candidate: Candidate, question: Question): boolean {
   if (!question.answerForm.isDefinition) return false;
@@ -22,8 +22,10 @@ export function isRequestedDefinition(candidate: Candidate, question: Question):
 /** The fraction of the heading that the question asks about; the rest narrows the subject. */
 export function measureHeadingFocus({ passage }: Candidate, question: Question): number {
   const headingTerms = new Set(splitTerms(passage.section.headingTerms));
-  const askedTerms = [...question.subjectTerms, ...question.generalTerms].filter(({ term }) =>
-    headingTerms.has(term),
+  const askedTerms = [...headingTerms].filter(
+    (headingTerm) =>
+      question.typedTerms.has(headingTerm) ||
+      question.impliedTerms.some(({ term }) => term === headingTerm),
   );
   return askedTerms.length / Math.max(1, headingTerms.size);
 }

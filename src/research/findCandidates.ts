@@ -1,4 +1,4 @@
-// Selects passages with the inverted index, and keeps their sentences that reach the threshold.
+// Selects passages with the inverted index, and keeps their sentences that cover the question.
 import { matchTerm } from './matchTerm';
 import { measureCoverage, type Coverage, type MatchedTerm } from './measureCoverage';
 import type { Library } from './openLibrary';
@@ -14,11 +14,16 @@ export interface Candidate {
   passageScore: number;
   subjectCoverage: Coverage;
   generalCoverage: Coverage;
+  impliedCoverage: Coverage;
 }
 
-const MAX_PASSAGE_COUNT = 50;
+const MAX_PASSAGE_COUNT = 30;
 /** Further terms are the most common ones, which cost the most and select the least. */
 const MAX_SEARCH_TERM_COUNT = 5;
+/** As a fraction of all passages. */
+const MAX_GENERAL_TERM_FREQUENCY = 0.2;
+const SECONDARY_TERM_BOOST = 0.5;
+const MIN_SUBJECT_WEIGHT = 0.5;
 
 export function findCandidates(library: Library, question: Question): Candidate[] {
   const results = searchPassages(library, question);
@@ -27,30 +32,39 @@ export function findCandidates(library: Library, question: Question): Candidate[
     terms.map(({ term, weight }) => ({ weight, matches: matchTerm(term, candidateTerms) }));
   const subjectTerms = matchTerms(question.subjectTerms);
   const generalTerms = matchTerms(question.generalTerms);
+  const impliedTerms = matchTerms(question.impliedTerms);
 
   return results
     .flatMap(({ passage, passageScore }) => {
       const subjectCoverages = measureCoverage(passage, subjectTerms);
       const generalCoverages = measureCoverage(passage, generalTerms);
+      const impliedCoverages = measureCoverage(passage, impliedTerms);
       return passage.sentences.map((sentence, index) => ({
         passage,
         sentence,
         passageScore,
         subjectCoverage: subjectCoverages[index],
         generalCoverage: generalCoverages[index],
+        impliedCoverage: impliedCoverages[index],
       }));
     })
-    .filter(({ subjectCoverage }) => subjectCoverage.withContext >= library.threshold);
+    .filter(({ subjectCoverage }) => subjectCoverage.weight > MIN_SUBJECT_WEIGHT);
 }
 
 function searchPassages(
   library: Library,
-  { subjectTerms }: Question,
+  { subjectTerms, generalTerms, impliedTerms }: Question,
 ): Pick<Candidate, 'passage' | 'passageScore'>[] {
-  const rarestTerms = [...subjectTerms]
-    .sort((left, right) => right.weight - left.weight)
+  const maxPassageCount = library.passages.length * MAX_GENERAL_TERM_FREQUENCY;
+  const rareGeneralTerms = generalTerms.filter(
+    ({ term }) => (library.passageCounts.get(term) ?? 0) <= maxPassageCount,
+  );
+  const searchTerms = [subjectTerms, impliedTerms, rareGeneralTerms]
+    .flatMap((terms) => [...terms].sort((left, right) => right.weight - left.weight))
     .slice(0, MAX_SEARCH_TERM_COUNT);
-  const results = library.searchIndex.search(rarestTerms.map(({ term }) => term).join(' '));
+  const results = library.searchIndex.search(searchTerms.map(({ term }) => term).join(' '), {
+    boostTerm: (_term, index) => (index < subjectTerms.length ? 1 : SECONDARY_TERM_BOOST),
+  });
   return results.slice(0, MAX_PASSAGE_COUNT).map(({ id, score }) => ({
     passage: library.passages[id],
     passageScore: score / results[0].score,

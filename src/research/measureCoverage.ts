@@ -1,4 +1,4 @@
-// Measures how much of a question each sentence of a passage covers.
+// Measures how much of a list of question terms each sentence of a passage covers.
 import type { TermMatch } from './matchTerm';
 import { findListIntroductionIndex, type Passage } from './passages';
 
@@ -7,12 +7,15 @@ export interface MatchedTerm {
   matches: TermMatch[];
 }
 
-/** Both values are 1 when every term is present. */
 export interface Coverage {
-  /** The weight of the terms in the sentence itself. */
-  direct: number;
-  /** The same, with credit for terms that are only in the sentence's context. */
-  withContext: number;
+  /** The weight of the terms in the sentence, with partial credit for its context. At most 1. */
+  weight: number;
+  /** The number of terms in the sentence, with the same partial credit. */
+  termCount: number;
+  /** The number of terms in the sentence itself. */
+  directTermCount: number;
+  /** The number of terms in neither the sentence nor its context. */
+  absentTermCount: number;
 }
 
 /** A sentence often leaves its subject to the text around it: "It is present at rest." */
@@ -20,20 +23,22 @@ const CONTEXT_CREDIT = {
   heading: 1,
   listIntroduction: 1,
   headingPath: 0.7,
-  precedingOrTopicSentence: 0.6,
-  paperTheme: 0.5,
+  paperTheme: 0.7,
+  precedingSentence: 0.6,
   otherSentence: 0.35,
 };
-
-/** A passage that lacks a term which other candidates contain is probably about something else. */
-const ABSENT_TERM_PENALTY = 0.5;
 
 /** Returns one value for each sentence of `passage`. */
 export function measureCoverage(
   { paper, section, sentences }: Passage,
   questionTerms: MatchedTerm[],
 ): Coverage[] {
-  const coverages = sentences.map(() => ({ direct: 0, withContext: 0 }));
+  const coverages = sentences.map(() => ({
+    weight: 0,
+    termCount: 0,
+    directTermCount: 0,
+    absentTermCount: 0,
+  }));
   const introductionIndex = findListIntroductionIndex(sentences) ?? Infinity;
 
   for (const { weight, matches } of questionTerms) {
@@ -42,20 +47,20 @@ export function measureCoverage(
       CONTEXT_CREDIT.heading * findSimilarity(matches, section.headingTerms),
       CONTEXT_CREDIT.headingPath * findSimilarity(matches, section.headingPathTerms),
       CONTEXT_CREDIT.paperTheme * findSimilarity(matches, paper.themeTerms),
-      CONTEXT_CREDIT.precedingOrTopicSentence * similarities[0],
       CONTEXT_CREDIT.otherSentence * Math.max(...similarities),
     );
-    const isOnlyElsewhere = passageCredit === 0 && matches.length > 0;
     similarities.forEach((similarity, index) => {
-      const precedingCredit =
-        CONTEXT_CREDIT.precedingOrTopicSentence * (similarities[index - 1] ?? 0);
+      const precedingCredit = CONTEXT_CREDIT.precedingSentence * (similarities[index - 1] ?? 0);
       const listCredit =
         index > introductionIndex
           ? CONTEXT_CREDIT.listIntroduction * similarities[introductionIndex]
           : 0;
       const credit = Math.max(similarity, passageCredit, precedingCredit, listCredit);
-      coverages[index].direct += weight * similarity;
-      coverages[index].withContext += weight * (isOnlyElsewhere ? -ABSENT_TERM_PENALTY : credit);
+      const coverage = coverages[index];
+      coverage.weight += weight * credit;
+      coverage.termCount += credit;
+      coverage.directTermCount += similarity;
+      if (credit === 0) coverage.absentTermCount += 1;
     });
   }
   return coverages;

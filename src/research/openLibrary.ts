@@ -21,13 +21,8 @@ export function openLibrary(packText: string): Library {
     return loadLibrary(parsePack(packText));
   } catch (error) {
     if (error instanceof PackError) throw error;
-    throw new PackError(
-      'invalid_pack',
-      `packText (length=${packText.length}) is not a valid pack`,
-      {
-        cause: error,
-      },
-    );
+    const message = `packText (length=${packText.length}) is not a valid pack`;
+    throw new PackError('invalid_pack', message, { cause: error });
   }
 }
 

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 export const PACK_FORMAT = 'topside-research-pack';
 
-/** Increment when this schema, the stop words or the stemmer changes. */
-export const PACK_FORMAT_VERSION = 1;
+/** Increment when this schema, the stop words, the stemmer or the scale of scores changes. */
+export const PACK_FORMAT_VERSION = 2;
 
 /** Search terms separated by spaces, which parse much faster than an array. */
 const joinedTermsSchema = z.string();
@@ -63,8 +63,8 @@ export const packHeaderSchema = z.object({
 
 export const packSchema = packHeaderSchema.extend({
   version: z.string().min(1),
-  /** The lowest question coverage, from 0 to 1, at which a sentence is quoted. */
-  threshold: z.number().positive().max(1),
+  /** A question is refused if its best sentence scores less than this. */
+  threshold: z.number(),
   topics: z.array(z.string()),
   exampleQuestions: z.array(z.string()),
   synonymGroups: z.array(z.array(z.string()).min(2)),

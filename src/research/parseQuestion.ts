@@ -16,10 +16,16 @@ export interface SpellingCorrection {
 }
 
 export interface Question {
-  /** What the question is about. These alone decide whether a sentence may be quoted. */
+  /** What the question is about. A quoted sentence must cover most of their weight. */
   subjectTerms: WeightedTerm[];
-  /** Everyday and implied words, which only affect the order of sentences. */
+  /** Everyday words, which a paper is likely to put differently. */
   generalTerms: WeightedTerm[];
+  /** Words that an answer is likely to use although the question does not. */
+  impliedTerms: WeightedTerm[];
+  /** The subject terms and the general terms. */
+  typedTerms: Set<string>;
+  /** The sum of the subject terms' rarities, each of which is at most 1. */
+  subjectRarity: number;
   corrections: SpellingCorrection[];
   answerForm: AnswerForm;
 }
@@ -34,22 +40,22 @@ export function parseQuestion(library: Library, questionText: string): Question 
   const words = spellings.map((spelling) => spelling.correctedWord);
   const correctedText = words.join(' ');
 
-  const terms = library.extractTerms(words);
-  const impliedTerms = library.extractTerms(listImpliedWords(correctedText));
-  const subjectTerms = terms.filter((term) => !library.generalTerms.has(term));
-  const generalTerms = [...terms, ...impliedTerms].filter((term) => !subjectTerms.includes(term));
+  const typedTerms = new Set(library.extractTerms(words));
+  const subjectTerms = [...typedTerms].filter((term) => !library.generalTerms.has(term));
+  const generalTerms = [...typedTerms].filter((term) => library.generalTerms.has(term));
+  const impliedTerms = library
+    .extractTerms(listImpliedWords(correctedText))
+    .filter((term) => !typedTerms.has(term));
 
   return {
-    subjectTerms: weighTerms(subjectTerms, (term) => calculateIdf(library, term)),
-    generalTerms: weighTerms(generalTerms, () => 1),
+    subjectTerms: weighTerms(library, subjectTerms),
+    generalTerms: weighTerms(library, generalTerms),
+    impliedTerms: weighTerms(library, impliedTerms),
+    typedTerms,
+    subjectRarity: sumRarities(library, subjectTerms),
     corrections: spellings.filter(({ typedWord, correctedWord }) => typedWord !== correctedWord),
     answerForm: findAnswerForm(correctedText),
   };
-}
-
-/** In a diving library, the term "dive" alone matches everything and answers nothing. */
-export function hasSpecificSubject({ subjectTerms }: Question): boolean {
-  return subjectTerms.some(({ term }) => term !== 'dive');
 }
 
 function isKnownWord(library: Library, word: string): boolean {
@@ -58,14 +64,18 @@ function isKnownWord(library: Library, word: string): boolean {
     .every((term) => library.passageCounts.has(term) || library.generalTerms.has(term));
 }
 
-function weighTerms(terms: string[], calculateWeight: (term: string) => number): WeightedTerm[] {
-  const distinctTerms = [...new Set(terms)];
-  const totalWeight = distinctTerms.reduce((sum, term) => sum + calculateWeight(term), 0);
-  return distinctTerms.map((term) => ({ term, weight: calculateWeight(term) / totalWeight }));
+function weighTerms(library: Library, terms: string[]): WeightedTerm[] {
+  const totalRarity = sumRarities(library, terms);
+  return terms.map((term) => ({ term, weight: calculateRarity(library, term) / totalRarity }));
 }
 
-/** A term that no paper contains has the highest IDF, which usually leads to a refusal. */
-function calculateIdf(library: Library, term: string): number {
-  const passageCount = library.passageCounts.get(term) ?? 0;
-  return Math.log(1 + library.passages.length / (passageCount + 0.5));
+function sumRarities(library: Library, terms: string[]): number {
+  return terms.reduce((sum, term) => sum + calculateRarity(library, term), 0);
+}
+
+/** The term's IDF as a fraction of that of a term which no paper contains. */
+function calculateRarity({ passages, passageCounts }: Library, term: string): number {
+  const calculateIdf = (passageCount: number): number =>
+    Math.log1p(passages.length / (passageCount + 0.5));
+  return calculateIdf(passageCounts.get(term) ?? 0) / calculateIdf(0);
 }

@@ -40,6 +40,25 @@ describe('quotations', () => {
     expect(askForSentences(library, 'what is nitrox')[0]).toBe(definition);
   });
 
+  it('prefers the sentence in which the question’s words are close together', () => {
+    const closeSentence = 'Rescuers on many small boats carry towels, blankets and hot water.';
+    const library = createLibrary(
+      `## One\nRescuers on many hot boats carry towels, blankets and clean water.\n## Two\n${closeSentence}`,
+    );
+    expect(askForSentences(library, 'hot water')[0]).toBe(closeSentence);
+  });
+
+  it('answers a long question that has one word which the papers do not use', () => {
+    const sentence = 'Vinegar stops box jellyfish tentacles from firing.';
+    expect(
+      askForSentences(createLibrary(sentence), 'does vinegar neutralise box jellyfish tentacles'),
+    ).toEqual([sentence]);
+  });
+
+  it('answers a question about the theme of the whole library', () => {
+    expect(answerQuestion(sampleLibrary, 'what is decompression illness').kind).toBe('quotations');
+  });
+
   it('finds a sentence whose subject is only in its heading', () => {
     const library = createLibrary('## Stingrays\nSoak the wound in hot water.');
     expect(askForSentences(library, 'stingray wound')).toEqual(['Soak the wound in hot water.']);
@@ -57,6 +76,7 @@ describe('wording', () => {
   it.each([
     'What are the signs of the bends?',
     'SYMPTOMS OF DCS',
+    'Hi, I was wondering what the symptoms of the bends are? Thanks',
     'symptoms of decompresion sickness',
     '  symptoms   of “decompression illness”!! ',
   ])('understands "%s"', (question) => {
