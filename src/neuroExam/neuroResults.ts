@@ -49,7 +49,7 @@ export function isAbnormal({ result }: NeuroResult): boolean {
   return result === 'abnormal';
 }
 
-export function isExamined({ result }: NeuroResult): boolean {
+function isExamined({ result }: NeuroResult): boolean {
   return result !== 'not_done';
 }
 
