@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const PACK_FORMAT = 'topside-research-pack';
 
 /** Increment when this schema, the stop words, the stemmer or the scale of scores changes. */
-export const PACK_FORMAT_VERSION = 2;
+export const PACK_FORMAT_VERSION = 1;
 
 /** Search terms separated by spaces, which parse much faster than an array. */
 const joinedTermsSchema = z.string();
