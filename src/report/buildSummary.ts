@@ -38,7 +38,9 @@ function listAttachedDiveFacts(dives: AttachedDive[], depthUnit: DepthUnit): Fac
 function listPositionLines(incident: Incident): string[] {
   const latestFix = filterEvents(incident, 'location').at(-1);
   const fixLine = latestFix && `${latestFix.text} (at ${formatReportTime(latestFix.at, incident)})`;
-  return [fixLine ?? '', incident.locationText ?? ''].filter(Boolean);
+  // Each coordinate gets its own line, so that it never wraps in the middle.
+  const fixLines = fixLine?.split(/(?<=′ [NSEW]), /) ?? [];
+  return incident.locationText ? [...fixLines, incident.locationText] : fixLines;
 }
 
 export function buildSummary(
