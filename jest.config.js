@@ -35,7 +35,9 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  maxWorkers: '100%',
+  // With a cold cache, the first test of a worker also transforms React Native.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', {

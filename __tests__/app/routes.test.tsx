@@ -57,7 +57,7 @@ beforeAll(async () => {
   const stackRouteNames = routeNames.filter((name) => name !== 'Tabs');
   for (const name of stackRouteNames) await visitRoute(name, name, ROUTE_PARAMS);
   for (const name of routes[0].state.routeNames) await visitRoute(name, 'Tabs', { screen: name });
-}, 600_000);
+});
 
 it('opens every route', () => {
   expect(visits.map(({ name }) => name)).toEqual(visits.map(({ expectedName }) => expectedName));

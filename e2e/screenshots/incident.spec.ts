@@ -2,11 +2,13 @@ import { test } from '@playwright/test';
 
 import {
   captureScreen,
+  captureWithText,
   changeScenario,
   enterText,
   openPreview,
   openTab,
   pressControl,
+  waitForDatabase,
 } from '@/e2e/support/preview';
 
 test('incident, report and history', async ({ page }) => {
@@ -169,4 +171,32 @@ test('unreadable database', async ({ page }) => {
   await openPreview(page, { storage: 'corrupt' });
   await page.getByText('could not be opened').waitFor();
   await captureScreen(page, 'storage-unreadable');
+});
+
+test('an idle incident', async ({ page }) => {
+  await page.clock.install();
+  await openPreview(page);
+  // The database must be open before the clock jumps past its timeout.
+  await waitForDatabase(page);
+  await pressControl(page, /^Call local emergency/);
+  await page.clock.fastForward('02:01:00');
+  await captureWithText(page, 'incident-idle', 'Is this the same emergency?');
+});
+
+test('a screen that throws', async ({ page }) => {
+  await openPreview(page);
+  await pressControl(page, 'Settings');
+  await page.evaluate(() => {
+    // No scenario breaks a screen, so this fails a call that the history makes while rendering.
+    const { reverse } = Array.prototype;
+    // eslint-disable-next-line no-extend-native
+    Array.prototype.reverse = function () {
+      if (new Error().stack.includes('IncidentHistoryScreen'))
+        throw new Error('Simulated render failure');
+      return reverse.call(this);
+    };
+  });
+  await pressControl(page, /^Past incidents/);
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important; }' });
+  await captureWithText(page, 'screen-error', 'This screen stopped working');
 });

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import {
-  captureScreen,
+  captureWithText,
   changeScenario,
   enterText,
   openPreview,
@@ -19,60 +19,55 @@ async function askQuestion(page, question) {
   await pressControl(page, 'Ask');
 }
 
-async function captureWithText(page, text, name) {
-  await page.getByText(text).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, `research-${name}`);
-}
-
 test('download states', async ({ page }) => {
   await openResearch(page, 'slow');
-  await captureWithText(page, 'Take the research with you', 'absent');
+  await captureWithText(page, 'research-absent', 'Take the research with you');
 
   await askQuestion(page, 'What causes an air embolism?');
-  await captureWithText(page, 'A download is needed', 'download-needed');
+  await captureWithText(page, 'research-download-needed', 'A download is needed');
 
   await pressControl(page, 'Clear search');
   await pressControl(page, 'Download the library');
-  await captureWithText(page, /0\.[5-9] MB of/, 'downloading');
+  await captureWithText(page, 'research-downloading', /0\.[5-9] MB of/);
 
   await pressControl(page, 'Cancel the download');
   await changeScenario(page, 'research-download', 'captive-portal');
   await pressControl(page, 'Download the library');
-  await captureWithText(page, 'The download failed', 'failed');
+  await captureWithText(page, 'research-failed', 'The download failed');
 });
 
 test('a build with no address', async ({ page }) => {
   await openResearch(page, 'no-address');
-  await captureWithText(page, 'No library in this version', 'no-address');
+  await captureWithText(page, 'research-no-address', 'No library in this version');
 });
 
 test('questions and the list of papers', async ({ page }) => {
   await openResearch(page, 'ready');
   await pressControl(page, 'Download the library');
-  await captureWithText(page, 'Try asking', 'ready');
+  await captureWithText(page, 'research-ready', 'Try asking');
 
   await pressControl(page, 'What are the symptoms of the bends?');
-  await captureWithText(page, 'from the papers', 'answer');
+  await captureWithText(page, 'research-answer', 'from the papers');
 
   await askQuestion(page, 'oxygen for decompresion illness');
-  await captureWithText(page, 'from the papers', 'answer-corrected');
-  await captureWithText(page, 'All first-aid cards', 'answer-end');
+  await captureWithText(page, 'research-answer-corrected', 'from the papers');
+  await captureWithText(page, 'research-answer-end', 'All first-aid cards');
 
   await askQuestion(page, 'Which gradient factors are safest?');
-  await captureWithText(page, "can't answer", 'unanswered');
+  await captureWithText(page, 'research-unanswered', "can't answer");
 
   await askQuestion(page, 'My legs are tingling after the dive');
-  await captureWithText(page, 'Call for advice now', 'personal-symptoms');
+  await captureWithText(page, 'research-personal-symptoms', 'Call for advice now');
   await askQuestion(page, 'How much ibuprofen for ear pain?');
-  await captureWithText(page, 'Ask a doctor first', 'personal-dose');
+  await captureWithText(page, 'research-personal-dose', 'Ask a doctor first');
   await askQuestion(page, 'Can I dive with asthma?');
-  await captureWithText(page, 'Ask a diving doctor', 'personal-fitness');
+  await captureWithText(page, 'research-personal-fitness', 'Ask a diving doctor');
 
   await pressControl(page, 'Papers and download');
-  await captureWithText(page, 'Ready offline', 'papers');
+  await captureWithText(page, 'research-papers', 'Ready offline');
   await changeScenario(page, 'research-download', 'storage-full');
   await pressControl(page, 'Update');
-  await captureWithText(page, 'The download failed', 'update-failed');
+  await captureWithText(page, 'research-update-failed', 'The download failed');
   await pressControl(page, 'Remove the library');
-  await captureWithText(page, 'Remove the library?', 'remove');
+  await captureWithText(page, 'research-remove', 'Remove the library?');
 });

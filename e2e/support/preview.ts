@@ -19,6 +19,13 @@ export async function openTab(page, title) {
   await page.getByLabel(`${title} tab`).click();
 }
 
+/** Call it on Home before any plan exists: the empty list shows that the database has opened. */
+export async function waitForDatabase(page) {
+  await openTab(page, 'Plans');
+  await page.getByText('No plans yet').waitFor();
+  await openTab(page, 'Emergency');
+}
+
 /** Switches a scenario while the app runs, through the dev panel. */
 export async function changeScenario(page, key, option) {
   await pressControl(page, 'Scenarios');
