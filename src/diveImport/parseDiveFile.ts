@@ -4,6 +4,8 @@ import { normalizeDive, type ParsedDive, type SkippedDive, type SkipReason } fro
 import type { ParseProgress } from './rawDive';
 import { readRawDives } from './readRawDives';
 
+export { DiveFileError };
+
 // The first entry that applies is the cause given for a file with no usable dive.
 const REJECTIONS_BY_SKIP_REASON: [SkipReason, RejectionReason][] = [
   ['unreadable_date', 'no_dates'],

@@ -4,11 +4,11 @@ import { XMLParser } from 'fast-xml-parser';
 import { encodeContent } from '@/__tests__/support/diveImport/parsing';
 import { writeSubsurface } from '@/__tests__/support/diveImport/xmlFixtures';
 import { createFile } from '@/dev/samples/dives/sampleFiles';
-import { yieldToEventLoop } from '@/src/async/yieldToEventLoop';
 import { readDiveFile } from '@/src/diveImport/readDiveFile';
 
 jest.mock('@exodus/bytes/encoding-lite.js', () => ({ legacyHookDecode: jest.fn() }));
-jest.mock('@/src/async/yieldToEventLoop');
+
+afterEach(() => jest.restoreAllMocks());
 
 it('decodes the bytes in an event-loop turn of its own', async () => {
   const xml = writeSubsurface();
@@ -19,7 +19,10 @@ it('decodes the bytes in an event-loop turn of its own', async () => {
   };
   const file = createFile('log.ssrf', encodeContent(xml));
   file.readBytes = recordCall('read', file.readBytes());
-  yieldToEventLoop.mockImplementation(recordCall('yield', Promise.resolve()));
+  jest.spyOn(globalThis, 'setTimeout').mockImplementation((callback) => {
+    calls.push('yield');
+    setImmediate(callback);
+  });
   legacyHookDecode.mockImplementation(recordCall('decode', xml));
   jest.spyOn(XMLParser.prototype, 'parse').mockImplementation(recordCall('parse', []));
 

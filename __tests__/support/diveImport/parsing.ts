@@ -1,6 +1,5 @@
 // Runs the dive-file parser to its end on text or bytes.
-import { DiveFileError } from '@/src/diveImport/DiveFileError';
-import { parseDiveFile } from '@/src/diveImport/parseDiveFile';
+import { DiveFileError, parseDiveFile } from '@/src/diveImport/parseDiveFile';
 
 export function encodeContent(content) {
   return new Uint8Array(typeof content === 'string' ? Buffer.from(content) : content);
