@@ -44,7 +44,7 @@ export function IncidentHistoryScreen({
         {...screenListProps}
         data={closedIncidents}
         ListEmptyComponent={
-          isLoaded ? emptyMessage : <LoadingMessage message="Opening your records…" />
+          isLoaded ? emptyMessage : <LoadingMessage message="Opening your records" />
         }
         renderItem={({ item: incident }) => (
           <NavigationRow

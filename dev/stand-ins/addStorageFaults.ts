@@ -2,7 +2,14 @@
 import { createScenario, type Scenario } from '@/dev/scenario';
 import type { DatabaseDriver, SqlConnection } from '@/src/services/DatabaseDriver';
 
-const CONDITIONS = ['works', 'full', 'reads-fail', 'corrupt', 'never-opens'] as const;
+const CONDITIONS = [
+  'works',
+  'full',
+  'reads-fail',
+  'plans-unreadable',
+  'corrupt',
+  'never-opens',
+] as const;
 
 interface FaultyDatabaseDriver extends DatabaseDriver {
   scenarios: [Scenario<(typeof CONDITIONS)[number]>];
@@ -22,6 +29,9 @@ export function addStorageFaults(driver: DatabaseDriver): FaultyDatabaseDriver {
       },
       async execute(sql, parameters) {
         if (condition.getState() === 'reads-fail') throw new Error('disk I/O error');
+        if (condition.getState() === 'plans-unreadable' && sql.includes('action_plans')) {
+          throw new Error('database disk image is malformed');
+        }
         return connection.execute(sql, parameters);
       },
     };

@@ -181,6 +181,16 @@ test('an idle incident', async ({ page }) => {
   await pressControl(page, /^Call local emergency/);
   await page.clock.fastForward('02:01:00');
   await captureWithText(page, 'incident-idle', 'Is this the same emergency?');
+  await pressControl(page, /^Open incident/);
+  await pressControl(page, 'No, close it');
+  await captureWithText(page, 'incident-none', 'No incident is open');
+});
+
+test('the history while the database opens', async ({ page }) => {
+  await openPreview(page, { storage: 'never-opens' });
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^Past incidents/);
+  await captureWithText(page, 'incident-history-loading', 'Opening your records');
 });
 
 test('a screen that throws', async ({ page }) => {

@@ -124,6 +124,12 @@ test('plans while the database opens', async ({ page }) => {
   await captureScreen(page, 'plans-loading');
 });
 
+test('plans that cannot be read', async ({ page }) => {
+  await openPreview(page, { storage: 'plans-unreadable' });
+  await openTab(page, 'Plans');
+  await captureWithText(page, 'plans-error', 'Your plans did not load');
+});
+
 test('before you leave', async ({ page }) => {
   await openPreview(page);
   await openTab(page, 'Plans');

@@ -71,3 +71,9 @@ test('questions and the list of papers', async ({ page }) => {
   await pressControl(page, 'Remove the library');
   await captureWithText(page, 'research-remove', 'Remove the library?');
 });
+
+test('research while the database opens', async ({ page }) => {
+  await openPreview(page, { storage: 'never-opens' });
+  await openTab(page, 'Research');
+  await captureWithText(page, 'research-loading', 'Opening the library');
+});
