@@ -1,4 +1,6 @@
 // Lets touches and rendering run between the chunks of a long task.
+import { delay } from './delay';
+
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return delay(0);
 }

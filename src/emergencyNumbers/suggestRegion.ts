@@ -1,4 +1,6 @@
 // Notices when the phone is in, or close to, a region other than the one the call bar shows.
+import { MS_PER_MINUTE } from '@/src/time/timestamp';
+
 import { findRegion, type Region } from './regions';
 import type { CallNumbers, FixArea } from './resolveCallNumbers';
 
@@ -7,7 +9,7 @@ export interface RegionSuggestion {
   region: Region;
 }
 
-const MAX_RECENT_FIX_AGE_MS = 60 * 60_000;
+const MAX_RECENT_FIX_AGE_MS = 60 * MS_PER_MINUTE;
 
 export function suggestRegion(
   callNumbers: CallNumbers,

@@ -1,4 +1,6 @@
 // Writes latitude and longitude for a dispatcher, a chart plotter and the voice.
+import { formatCount } from '@/src/text/formatCount';
+
 import type { Position } from './geometry';
 
 interface DegreesAndMinutes {
@@ -41,7 +43,7 @@ export function formatSpokenCoordinates(position: Position): string {
   return splitPosition(position, 2)
     .map(
       ({ degrees, minutes, hemisphere }) =>
-        `${degrees} ${degrees === 1 ? 'degree' : 'degrees'} ${minutes} minutes ${hemisphere}`,
+        `${formatCount(degrees, 'degree')} ${minutes} minutes ${hemisphere}`,
     )
     .join(', ');
 }

@@ -1,4 +1,6 @@
 // A position expressed as a distance and direction from a named place.
+import { formatCount } from '@/src/text/formatCount';
+
 import { findNearestPlace, type Place } from './gazetteer';
 import {
   calculateBearingDeg,
@@ -37,6 +39,6 @@ export function formatOffsetInNauticalMiles({
   const miles = convertToNauticalMiles(distanceKm);
   if (miles < 1) return `less than 1 nautical mile from ${place.name}`;
   const roundedMiles = Number(miles.toFixed(miles < 10 ? 1 : 0));
-  const unit = roundedMiles === 1 ? 'nautical mile' : 'nautical miles';
-  return `${roundedMiles} ${unit} ${convertToCompassDirection(bearingDeg)} of ${place.name}`;
+  const distance = formatCount(roundedMiles, 'nautical mile');
+  return `${distance} ${convertToCompassDirection(bearingDeg)} of ${place.name}`;
 }

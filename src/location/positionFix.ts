@@ -1,6 +1,8 @@
 // A position reported by the phone, and the rules about its age and accuracy.
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+import { MS_PER_MINUTE } from '@/src/time/timestamp';
+
 import type { Position } from './geometry';
 
 export interface PositionFix extends Position {
@@ -10,7 +12,7 @@ export interface PositionFix extends Position {
   atMs: number;
 }
 
-const MAX_CURRENT_FIX_AGE_MS = 10 * 60_000;
+const MAX_CURRENT_FIX_AGE_MS = 10 * MS_PER_MINUTE;
 const MAX_PRECISE_ACCURACY_M = 500;
 
 export function isCurrent({ atMs }: PositionFix, nowMs: number): boolean {

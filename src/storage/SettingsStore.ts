@@ -2,6 +2,7 @@
 import { createStore } from '@/src/state/createStore';
 
 import type { AppDatabase } from './AppDatabase';
+import { selectSettings, upsertSetting } from './settingsRepository';
 import type { WriteQueue } from './WriteQueue';
 
 export class SettingsStore {
@@ -14,25 +15,13 @@ export class SettingsStore {
 
   async loadValues(): Promise<void> {
     // With no database at all the defaults apply, and AppDatabase.openFailure tells the user.
-    const rows = await this.database
-      .read((connection) =>
-        connection.execute<{ key: string; value_json: string }>('SELECT * FROM settings'),
-      )
-      .catch(() => []);
-    const storedValues = Object.fromEntries(
-      rows.map((row) => [row.key, JSON.parse(row.value_json)]),
-    );
+    const storedValues = await this.database.read(selectSettings).catch(() => ({}));
     // A value set while the database was opening is newer than the stored one.
     this.values.setState({ ...storedValues, ...this.values.getState() });
   }
 
   setValue(key: string, value: unknown): void {
     this.values.setState({ ...this.values.getState(), [key]: value });
-    this.writeQueue.enqueue((connection) =>
-      connection.execute('INSERT OR REPLACE INTO settings (key, value_json) VALUES (?, ?)', [
-        key,
-        JSON.stringify(value ?? null),
-      ]),
-    );
+    this.writeQueue.enqueue((connection) => upsertSetting(connection, key, value));
   }
 }

@@ -5,17 +5,16 @@ import {
 } from '@/src/decompression/gradientFactors';
 import type { SqlConnection } from '@/src/services/DatabaseDriver';
 
+import { selectSetting, upsertSetting } from './settingsRepository';
+
 // Not a `useSetting` value, because it changes in the same transaction as the days that use it.
 const SETTING_KEY = 'usualGradientFactors';
 
 export async function selectUsualGradientFactors(
   connection: SqlConnection,
 ): Promise<GradientFactors> {
-  const [row] = await connection.execute<{ value_json: string }>(
-    'SELECT value_json FROM settings WHERE key = ?',
-    [SETTING_KEY],
-  );
-  return row ? JSON.parse(row.value_json) : DEFAULT_GRADIENT_FACTORS;
+  const storedFactors = await selectSetting<GradientFactors>(connection, SETTING_KEY);
+  return storedFactors ?? DEFAULT_GRADIENT_FACTORS;
 }
 
 /** Also updates each day of the log that has the previous usual factors. */
@@ -29,8 +28,5 @@ export async function saveUsualGradientFactors(
      WHERE incident_id IS NULL AND gf_low = ? AND gf_high = ?`,
     [gfLow, gfHigh, previous.gfLow, previous.gfHigh],
   );
-  await connection.execute('INSERT OR REPLACE INTO settings (key, value_json) VALUES (?, ?)', [
-    SETTING_KEY,
-    JSON.stringify({ gfLow, gfHigh }),
-  ]);
+  await upsertSetting(connection, SETTING_KEY, { gfLow, gfHigh });
 }
