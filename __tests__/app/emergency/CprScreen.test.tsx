@@ -1,18 +1,20 @@
 import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import {
+  answerBreathingQuestion,
+  getCounter,
+  renderAppWithHandsOnlyDefault,
+} from '@/__tests__/support/cprScreens';
 import { closeIncident } from '@/__tests__/support/incidentSteps';
 import { advanceTime, openRoute, pressControl, renderApp } from '@/__tests__/support/renderApp';
 import { BeatCounter } from '@/components/cpr/BeatCounter';
 import { IDLE_LIMIT_MS } from '@/src/incident/findIdleGap';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/ui/tokens';
 
 const BEAT_INTERVAL_MS = 546;
 const COMPRESSIONS_DURATION_MS = 30 * BEAT_INTERVAL_MS;
 const BREATH_PAUSE_MS = 5000;
-
-function getCounter() {
-  return within(screen.getByTestId('cpr-counter'));
-}
 
 async function openPrompter(params?, scenarios?) {
   const app = await renderApp({ scenarios });
@@ -24,14 +26,8 @@ async function openPrompter(params?, scenarios?) {
 async function startPrompter(scenarios?) {
   const app = await openPrompter(undefined, scenarios);
   await pressControl('Start CPR');
-  await advanceTime(500);
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
   return app;
-}
-
-async function answerBreathingQuestion(answer) {
-  await openRoute('NotResponding');
-  await pressControl(answer);
-  await advanceTime(500);
 }
 
 /** Moves the clock with no timer firing, as in the background, then runs timers for 1 s. */
@@ -53,66 +49,6 @@ async function listEventKinds({ connection }, incidentStatus = 'open') {
   );
   return rows.map(({ kind }) => kind);
 }
-
-async function renderAppWithHandsOnlyDefault() {
-  await renderApp();
-  await openRoute('Settings');
-  await pressControl('Hands-only', 'radio');
-  await pressControl('Back');
-}
-
-describe('Not responding?', () => {
-  it('starts with 5 breaths for someone from the water', async () => {
-    await renderApp();
-    await answerBreathingQuestion('No: from the water, or a child');
-    expect(getCounter().getByText('5 breaths')).toBeOnTheScreen();
-  });
-
-  it('asks the age of someone from the water', async () => {
-    await renderApp();
-    await answerBreathingQuestion('No: from the water, or a child');
-    expect(screen.getByRole('heading', { name: 'Adult, child or baby?' })).toBeOnTheScreen();
-  });
-
-  it('gives the breath cue for the age that was answered', async () => {
-    await renderApp();
-    await answerBreathingQuestion('No: from the water, or a child');
-    await pressControl('Baby');
-    expect(screen.getByText(/over their mouth and nose/)).toBeOnTheScreen();
-  });
-
-  it('skips the opening breaths on "Start compressions"', async () => {
-    await renderApp();
-    await answerBreathingQuestion('No: from the water, or a child');
-    await pressControl('Start compressions');
-    expect(getCounter().getByText('Push')).toBeOnTheScreen();
-  });
-
-  it('changes to hands-only for a rescuer who cannot give breaths', async () => {
-    await renderApp();
-    await answerBreathingQuestion('No: from the water, or a child');
-    await pressControl('I can’t give breaths');
-    expect(screen.getByRole('radio', { name: 'Hands-only' })).toBeChecked();
-  });
-
-  it('starts with compressions for an adult who collapsed', async () => {
-    await renderApp();
-    await answerBreathingQuestion('No: an adult collapsed');
-    expect(getCounter().getByText('Push')).toBeOnTheScreen();
-  });
-
-  it('starts in 30:2 when the default is hands-only', async () => {
-    await renderAppWithHandsOnlyDefault();
-    await answerBreathingQuestion('No: an adult collapsed');
-    expect(screen.getByRole('radio', { name: '30:2' })).toBeChecked();
-  });
-
-  it('opens the recovery position for someone who is breathing', async () => {
-    await renderApp();
-    await answerBreathingQuestion('Yes');
-    expect(screen.getByRole('heading', { name: 'Recovery position' })).toBeOnTheScreen();
-  });
-});
 
 it.each([
   ['NotResponding', 'What to say on the radio'],
@@ -236,13 +172,13 @@ describe('after Stop', () => {
   });
 
   it('restarts on "Restart CPR"', async () => {
-    await advanceTime(500);
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
     await pressControl('Restart CPR');
     expect(getCounter().getByText('Push')).toBeOnTheScreen();
   });
 
   it('goes back to CPR from a shock', async () => {
-    await advanceTime(500);
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
     await pressControl('Shock given');
     expect(await listEventKinds(app)).toEqual(['cpr_start', 'cpr_stop', 'shock', 'cpr_start']);
   });
